@@ -1,0 +1,3 @@
+from rainsweep.operator.settings import OperatorSettings
+
+TEST_OPERATOR_SETTINGS = OperatorSettings()

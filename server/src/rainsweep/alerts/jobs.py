@@ -1,0 +1,3 @@
+from rainsweep.jobs.job import Job
+
+ALERT_JOBS: list[Job] = []

@@ -1,0 +1,32 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request, Response
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rainsweep.api.dependencies import CurrentRuntime, RequestSession
+from rainsweep.api.errors import UnauthorizedError
+from rainsweep.api.tokens import CHALLENGE_HEADERS, BearerToken, verify_token
+from rainsweep.devices.models import DeviceRow
+from rainsweep.settings import Settings
+
+
+async def authenticate_device(
+    session: AsyncSession, settings: Settings, token: str, *, should_lock: bool = False
+) -> DeviceRow:
+    """`should_lock` serializes the device's writes and its deletion, without blocking inserts that reference it."""
+    device_id = UUID(verify_token(settings, "device", token))
+    device = await session.get(DeviceRow, device_id, with_for_update={"key_share": True} if should_lock else None)
+    if device is None:
+        raise UnauthorizedError("unknown_device", "The device of this token does not exist.", CHALLENGE_HEADERS)
+    return device
+
+
+async def get_current_device(
+    token: BearerToken, session: RequestSession, runtime: CurrentRuntime, request: Request, response: Response
+) -> DeviceRow:
+    response.headers["Cache-Control"] = "private, no-store"
+    return await authenticate_device(session, runtime.settings, token, should_lock=request.method != "GET")
+
+
+CurrentDevice = Annotated[DeviceRow, Depends(get_current_device)]

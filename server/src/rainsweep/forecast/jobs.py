@@ -1,0 +1,3 @@
+from rainsweep.jobs.job import Job
+
+FORECAST_JOBS: list[Job] = []

@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from rainsweep.layers.layer import Layer
+
+AVIATION_LAYER = Layer(APIRouter())

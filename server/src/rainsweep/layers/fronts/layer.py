@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from rainsweep.layers.layer import Layer
+
+FRONTS_LAYER = Layer(APIRouter())

@@ -1,0 +1,3 @@
+import typer
+
+operator_cli = typer.Typer()

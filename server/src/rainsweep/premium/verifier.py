@@ -1,0 +1,9 @@
+from typing import Protocol
+
+
+class PurchaseVerifier(Protocol):
+    pass
+
+
+class UnconfiguredPurchaseVerifier:
+    pass

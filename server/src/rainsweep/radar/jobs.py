@@ -1,0 +1,3 @@
+from rainsweep.jobs.job import Job
+
+RADAR_JOBS: list[Job] = []

@@ -1,0 +1,3 @@
+from rainsweep.layers.parsing import FeedParser
+
+STATION_PARSERS: dict[str, FeedParser] = {}

@@ -1,0 +1,24 @@
+"""The worker process: every periodic job."""
+
+import asyncio
+import signal
+
+from rainsweep.alerts.jobs import ALERT_JOBS
+from rainsweep.forecast.jobs import FORECAST_JOBS
+from rainsweep.jobs.pruning import PRUNE_JOB_LOG
+from rainsweep.jobs.scheduler import schedule_jobs
+from rainsweep.layers.registry import LAYERS
+from rainsweep.radar.jobs import RADAR_JOBS
+from rainsweep.runtime import open_runtime
+from rainsweep.services import Services
+from rainsweep.settings import Settings
+
+JOBS = [*RADAR_JOBS, *FORECAST_JOBS, *(job for layer in LAYERS for job in layer.jobs), *ALERT_JOBS, PRUNE_JOB_LOG]
+
+
+async def run_worker(settings: Settings, services: Services) -> None:
+    stop_event = asyncio.Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, stop_event.set)
+    async with open_runtime(settings, services) as runtime, schedule_jobs(runtime, JOBS):
+        await stop_event.wait()

@@ -1,0 +1,35 @@
+import asyncio
+import time
+from datetime import timedelta
+from unittest.mock import AsyncMock
+
+from rainsweep.jobs.job import Job, JobResult
+from rainsweep.jobs.scheduler import schedule_jobs
+from tests.support.polling import wait_until
+
+
+def build_hourly_job():
+    return Job("hourly", timedelta(hours=1), AsyncMock(return_value=JobResult()))
+
+
+async def test_first_run_does_not_wait_for_an_interval(runtime):
+    job = build_hourly_job()
+
+    async with schedule_jobs(runtime, [job]):
+        assert await wait_until(lambda: job.run.await_count) == 1
+
+
+async def test_run_is_not_skipped_when_the_event_loop_was_blocked(runtime):
+    job = build_hourly_job()
+
+    async with schedule_jobs(runtime, [job]):
+        time.sleep(1.3)  # noqa: ASYNC251
+        assert await wait_until(lambda: job.run.await_count) == 1
+
+
+async def test_hung_job_does_not_delay_another_job(runtime):
+    hung_job = Job("hung", timedelta(hours=1), lambda runtime, session: asyncio.Event().wait())
+    job = build_hourly_job()
+
+    async with schedule_jobs(runtime, [hung_job, job]):
+        assert await wait_until(lambda: job.run.await_count) == 1

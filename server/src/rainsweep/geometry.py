@@ -64,7 +64,9 @@ def build_multi_polygon(polygons: Sequence[Sequence[LonLatSequence]]) -> MultiPo
     area = shapely.set_precision(shapely.union_all(areas), COORDINATE_PRECISION_DEGREES)
     if area.is_empty:
         raise ValueError("polygons must enclose an area")
-    return MultiPolygon.model_validate(mapping(shapely.orient_polygons(shapely.multipolygons(shapely.get_parts(area)))))
+    return MultiPolygon.model_validate(
+        mapping(shapely.orient_polygons(shapely.MultiPolygon(list(shapely.get_parts(area)))))
+    )
 
 
 def unwrap_longitudes(positions: LonLatSequence, min_count: int) -> NDArray[np.float64]:

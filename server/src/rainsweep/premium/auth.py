@@ -1,0 +1,29 @@
+"""The gate of every premium endpoint."""
+
+from typing import Annotated
+
+from fastapi import Depends, Response
+
+from rainsweep.api.dependencies import CurrentRuntime
+from rainsweep.api.errors import ForbiddenError
+from rainsweep.api.tokens import BearerToken
+from rainsweep.devices.auth import authenticate_device
+from rainsweep.devices.models import DeviceRow
+from rainsweep.premium.models import EntitlementRow
+
+# A route that returns its own Response must set these itself.
+PREMIUM_CACHE_HEADERS = {"Cache-Control": "private, no-store"}
+
+
+async def get_premium_device(token: BearerToken, runtime: CurrentRuntime, response: Response) -> DeviceRow:
+    response.headers.update(PREMIUM_CACHE_HEADERS)
+    # The request's session would hold a pooled connection while the route waits for a radar volume.
+    async with runtime.create_session() as session:
+        device = await authenticate_device(session, runtime.settings, token)
+        entitlement = await session.get(EntitlementRow, device.id)
+    if entitlement is None or not entitlement.premium:
+        raise ForbiddenError("premium_required", "This endpoint requires a premium entitlement.")
+    return device
+
+
+PremiumDevice = Annotated[DeviceRow, Depends(get_premium_device)]

@@ -1,0 +1,3 @@
+from dev.upstream.radar.router import create_router
+
+__all__ = ["create_router"]

@@ -1,12 +1,21 @@
-"""Create the tables of warnings"""
+"""Create the table of warning zones"""
+
+import sqlalchemy as sa
+from alembic import op
 
 revision = "0004"
 down_revision = "0003"
 
 
 def upgrade() -> None:
-    pass
+    op.create_table(
+        "warning_zone",
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("area_wkb", sa.LargeBinary(), nullable=True),
+        sa.Column("next_download_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("path", name=op.f("pk_warning_zone")),
+    )
 
 
 def downgrade() -> None:
-    pass
+    op.drop_table("warning_zone")

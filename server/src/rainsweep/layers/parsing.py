@@ -5,6 +5,7 @@ import io
 import zlib
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
 from typing import Any, Generic, TypeVar
 
 from pydantic import BaseModel, ConfigDict
@@ -12,6 +13,7 @@ from pydantic import BaseModel, ConfigDict
 RecordT_co = TypeVar("RecordT_co", bound=BaseModel, covariant=True)
 ItemT = TypeVar("ItemT")
 
+EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 GZIP_SIGNATURE = b"\x1f\x8b"
 MAX_DECOMPRESSED_BYTES = 32_000_000
 
@@ -51,6 +53,10 @@ def parse_feature_collection(body: bytes) -> FeatureCollection:
     return FeatureCollection.model_validate_json(decompress_body(body))
 
 
+def parse_epoch_milliseconds(milliseconds: float) -> datetime:
+    return EPOCH + timedelta(milliseconds=milliseconds)
+
+
 def parse_records(items: Iterable[ItemT], parse_item: Callable[[ItemT], RecordT_co | None]) -> ParsedFeed[RecordT_co]:
     """`parse_item` returns None for an item that is valid but irrelevant, and raises for an invalid one."""
     results = []
@@ -58,7 +64,7 @@ def parse_records(items: Iterable[ItemT], parse_item: Callable[[ItemT], RecordT_
     for item in items:
         try:
             results.append(parse_item(item))
-        except (ValueError, LookupError, TypeError, OverflowError) as error:
+        except (ValueError, LookupError, TypeError, AttributeError, OverflowError) as error:
             errors.append(error)
     # An empty result would be drawn as "no hazards", although the format has probably changed.
     if errors and not results:

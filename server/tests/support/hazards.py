@@ -1,4 +1,4 @@
-"""Builders of NWS and USGS responses. Default times suit FakeClock, and default locations are in Topeka."""
+"""Builders of NWS, USGS and WFIGS responses. Default times suit FakeClock; warnings and quakes are in Topeka."""
 
 import json
 from datetime import UTC, datetime, timedelta
@@ -78,6 +78,24 @@ def build_quake_feature(quake_id="us1", *, lat=39.05, lon=-95.68, depth_km=10, t
             "ids": f",{quake_id},",
             "status": "reviewed",
             "type": "earthquake",
+            **properties,
+        },
+    }
+
+
+def build_fire_feature(fire_id="A1", **properties):
+    return {
+        "type": "Feature",
+        "geometry": {"type": "Point", "coordinates": [-121.18, 39.92]},
+        "properties": {
+            "IrwinID": f"{{{fire_id}}}",
+            "IncidentName": "Granite Ridge",
+            "IncidentTypeCategory": "WF",
+            "IncidentSize": 1200.5,
+            "PercentContained": 35,
+            "POOCounty": "Plumas",
+            "POOState": "US-CA",
+            "ModifiedOnDateTime_dt": round(ISSUE_TIME.timestamp() * 1000),
             **properties,
         },
     }

@@ -51,5 +51,9 @@ async def require_snapshot(runtime: Runtime, feed: Feed[RecordT]) -> Snapshot[Re
     async with runtime.create_session() as session:
         snapshot = await feed.load_snapshot(session)
     if snapshot is None:
-        raise UnavailableError("layer_unavailable", f"The feed {feed.name} has not been ingested.")
+        raise build_unavailable_error(feed.name)
     return snapshot
+
+
+def build_unavailable_error(feed_name: str) -> UnavailableError:
+    return UnavailableError("layer_unavailable", f"The feed {feed_name} has not been ingested.")

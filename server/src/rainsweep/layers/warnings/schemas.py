@@ -8,7 +8,7 @@ from rainsweep.geometry import MultiPolygon
 Significance = Literal["warning", "watch", "advisory"]
 
 
-class WeatherWarning(ApiModel):
+class WarningSummary(ApiModel):
     """One official message. A warning can have several at once, for different zones, and each update is a new one."""
 
     # The same in every message of a warning, until it is upgraded to an emergency.
@@ -20,14 +20,17 @@ class WeatherWarning(ApiModel):
     title: str
     significance: Significance
     is_emergency: bool
+    starts_at: AwareDatetime
+    ends_at: AwareDatetime
+
+
+class WeatherWarning(WarningSummary):
     headline: str | None
     description: str
     instruction: str | None
     area_description: str
     sender_name: str
     issued_at: AwareDatetime
-    starts_at: AwareDatetime
-    ends_at: AwareDatetime
 
 
 class WarningMessage(WeatherWarning):
@@ -39,17 +42,20 @@ class WarningMessage(WeatherWarning):
     zone_paths: list[str]
 
 
-class MappedWarning(WeatherWarning):
+class WarningOutline(WarningSummary):
+    # Zones are simplified for drawing. A warning's own polygon is exact.
     area: MultiPolygon
 
 
 class WarningsResponse(ApiModel):
     updated_at: AwareDatetime
-    warnings: list[MappedWarning]
+    # Most urgent first.
+    warnings: list[WarningOutline]
     # Warnings that are missing from `warnings`, wholly or in part, because a zone's boundary is not yet known.
     incomplete_count: int
 
 
 class PointWarningsResponse(ApiModel):
     updated_at: AwareDatetime
+    # Most urgent first.
     warnings: list[WeatherWarning]

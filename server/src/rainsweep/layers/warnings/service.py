@@ -27,7 +27,10 @@ class ActiveWarning:
 
     def contains_points(self, lats: ArrayLike, lons: ArrayLike) -> NDArray[np.bool_]:
         """A point on the boundary is inside."""
-        return np.asarray(np.any([shapely.intersects_xy(part, lons, lats) for part in shapely.get_parts(self.area)], 0))
+        masks = [
+            shapely.intersects_xy(part, np.asarray(lons), np.asarray(lats)) for part in shapely.get_parts(self.area)
+        ]
+        return np.asarray(np.any(masks, axis=0))
 
 
 @dataclass(frozen=True)

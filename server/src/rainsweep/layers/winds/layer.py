@@ -1,5 +1,5 @@
-from fastapi import APIRouter
-
 from rainsweep.layers.layer import Layer
+from rainsweep.layers.winds.router import router
 
-WINDS_LAYER = Layer(APIRouter())
+# The forecast's job ingests the winds with the rest of the model cycle.
+WINDS_LAYER = Layer(router)

@@ -33,7 +33,7 @@ class RadarObservation:
 
 
 def apply_radar_observation(weather: Weather, observation: RadarObservation) -> Weather:
-    """Radar overrides the model in both directions: it adds rain that the model missed and removes rain that is absent."""
+    """Radar adds precipitation that the model missed, and removes precipitation that is not falling."""
     return replace(
         weather,
         precipitation_chance=float(observation.mm_per_hr >= LIGHT_MM_PER_HR),

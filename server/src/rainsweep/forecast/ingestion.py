@@ -40,7 +40,9 @@ async def ingest_newest_cycle(runtime: Runtime, session: AsyncSession) -> JobRes
         return JobResult({"grid_count": 0})
 
     hours_by_name = await download_cycle(source, store, cycle_time)
-    manifest = CycleManifest(cycle_time=cycle_time, ingested_at=runtime.get_time(), hours_by_variable_name=hours_by_name)
+    manifest = CycleManifest(
+        cycle_time=cycle_time, ingested_at=runtime.get_time(), hours_by_variable_name=hours_by_name
+    )
     await asyncio.to_thread(store.commit_cycle, manifest)
     await publish_notification(session, LAYER_CHANGED_TOPIC, "winds")
     return JobResult({"grid_count": sum(map(len, hours_by_name.values()))}, has_new_data=True)

@@ -63,7 +63,9 @@ def convert_buckets_to_rates(bucket_mm: FloatArray, step_hours: FloatArray) -> F
     return np.maximum(step_mm, 0) / duration_hours
 
 
-def estimate_day_precipitation(neighbourhood: Neighbourhood, start_hours: FloatArray, day_index: int) -> DayPrecipitation:
+def estimate_day_precipitation(
+    neighbourhood: Neighbourhood, start_hours: FloatArray, day_index: int
+) -> DayPrecipitation:
     """`start_hours` are the day's hours. They share one set of weights, so no hour's chance exceeds the day's."""
     spread_km = BASE_SPREAD_KM + SPREAD_KM_PER_DAY * day_index
     weights = np.exp(-(EAST_KM**2 + NORTH_KM**2) / (2 * spread_km**2))

@@ -12,7 +12,9 @@ router = APIRouter(tags=["forecast"])
 
 
 @router.get("/forecast", response_model=Forecast)
-async def get_forecast(request: Request, runtime: CurrentRuntime, location: Annotated[Coordinates, Query()]) -> Response:
+async def get_forecast(
+    request: Request, runtime: CurrentRuntime, location: Annotated[Coordinates, Query()]
+) -> Response:
     """Current conditions, 48 hours and 10 days for any location, in metric units."""
     forecast = await compute_forecast(runtime, location.lat, location.lon)
     # The app asks again as soon as rain starts or ends, which its HTTP cache must not answer.

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 import numpy as np
-from numpy.typing import ArrayLike, NDArray
+from numpy.typing import NDArray
 
 from rainsweep.forecast.store import ModelCycle
 from rainsweep.forecast.variables import Variable
@@ -26,11 +26,11 @@ class ModelPoint:
         top, left = min(int(row), row_count - 2), int(column)
         corners = values[top : top + 2, [left % column_count, (left + 1) % column_count]]
         weights = np.outer([top + 1 - row, row - top], [left + 1 - column, column - left])
-        return np.tensordot(weights, corners) * variable.encoding.resolution
+        return variable.encoding.decode_values(np.tensordot(weights, corners))
 
-    def interpolate_series(self, variable: Variable, hours: ArrayLike) -> FloatArray:
+    def interpolate_series(self, variable: Variable, hours: FloatArray | float) -> FloatArray:
         """`hours` count from the cycle time."""
-        return np.interp(np.asarray(hours), self.cycle.hours_by_variable[variable], self.read_series(variable))
+        return np.asarray(np.interp(hours, self.cycle.hours_by_variable[variable], self.read_series(variable)))
 
     def read_neighbours(self, variable: Variable, east_km: FloatArray, north_km: FloatArray) -> FloatArray:
         """Return [offset, step] values from the cell nearest to each offset."""
@@ -40,4 +40,4 @@ class ModelPoint:
         lons = self.lon + np.degrees(east_km / EARTH_RADIUS_KM) / np.cos(np.radians(lats))
         rows = np.rint((90 - lats) * column_count / 360).astype(int)
         columns = np.rint(lons * column_count / 360).astype(int) % column_count
-        return np.asarray(values[rows, columns], dtype=float) * variable.encoding.resolution
+        return variable.encoding.decode_values(values[rows, columns])

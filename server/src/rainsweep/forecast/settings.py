@@ -14,7 +14,9 @@ class ForecastSettings(BaseModel):
     def validate_url_template(cls, url_template: str | None) -> str | None:
         if url_template is None:
             return None
-        if not (url_template.startswith(("http://", "https://")) and "{cycle" in url_template and "{step" in url_template):
+        if not (
+            url_template.startswith(("http://", "https://")) and "{cycle" in url_template and "{step" in url_template
+        ):
             raise ValueError("url_template must be an HTTP URL with fields such as {cycle:%Y%m%d} and {step:03d}")
         try:
             url_template.format(cycle=datetime(2000, 1, 1, tzinfo=UTC), step=1)

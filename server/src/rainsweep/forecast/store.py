@@ -80,6 +80,6 @@ def _open_cycle(directory: Path) -> ModelCycle:
     return ModelCycle(
         manifest.cycle_time,
         manifest.ingested_at,
-        {variable: np.load(directory / f"{variable.name}.npy", mmap_mode="r") for variable in VARIABLES},
+        {variable: np.asarray(np.load(directory / f"{variable.name}.npy", mmap_mode="r")) for variable in VARIABLES},
         {variable: np.array(manifest.hours_by_variable_name[variable.name], dtype=float) for variable in VARIABLES},
     )

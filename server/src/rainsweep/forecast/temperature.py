@@ -44,6 +44,8 @@ def _estimate_extreme_hours(point: ModelPoint, extremes_k: FloatArray, end_hours
     """
     start_hours = end_hours - BUCKET_HOURS
     # The offset keeps the result strictly inside the bucket, also when the temperature is constant.
-    change_before, change_after = np.abs(point.interpolate_series(TEMPERATURE, [start_hours, end_hours]) - extremes_k) + 1e-3
+    change_before, change_after = (
+        np.abs(point.interpolate_series(TEMPERATURE, np.stack([start_hours, end_hours])) - extremes_k) + 1e-3
+    )
     extreme_hours: FloatArray = start_hours + BUCKET_HOURS * change_before / (change_before + change_after)
     return extreme_hours

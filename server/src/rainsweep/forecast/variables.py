@@ -5,6 +5,7 @@ from datetime import timedelta
 from typing import Literal
 
 import numpy as np
+from numpy.typing import ArrayLike, NDArray
 
 CYCLE_INTERVAL_HOURS = 6
 # Accumulations, averages and extremes restart at every multiple of this step.
@@ -29,6 +30,9 @@ class Encoding:
     resolution: float
     minimum: float
     maximum: float
+
+    def decode_values(self, stored_values: ArrayLike) -> NDArray[np.float64]:
+        return np.asarray(np.multiply(stored_values, self.resolution, dtype=np.float64))
 
 
 KELVIN = Encoding(np.int16, 0.02, 120, 400)

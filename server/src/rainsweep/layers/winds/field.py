@@ -38,6 +38,6 @@ def _encode_component(cycle: ModelCycle, variable: Variable, valid_time: datetim
     fractional_index = np.interp(cycle.convert_to_hours(valid_time), hours, step_indices)
     # Linear interpolation in time: only the two steps around `valid_time` have a weight.
     step_weights = np.maximum(1 - np.abs(step_indices - fractional_index), 0)
-    speeds_mps = values[::stride, ::stride] @ step_weights * variable.encoding.resolution
+    speeds_mps = variable.encoding.decode_values(values[::stride, ::stride] @ step_weights)
     units = np.clip(np.rint(speeds_mps / mps_per_unit), -127, 127).astype(np.int8)
     return base64.b64encode(units.tobytes()).decode()

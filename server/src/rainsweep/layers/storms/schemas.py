@@ -67,7 +67,7 @@ class Storm(StormSummary):
     synopsis_issued_at: AwareDatetime | None = None
 
 
-class StormsLayer(ApiModel):
+class StormsResponse(ApiModel):
     updated_at: AwareDatetime
     storms: list[StormSummary]
     unavailable_agencies: list[Agency] = Field(description="Their basins may have storms that are missing or outdated.")

@@ -28,4 +28,7 @@ def parse_jtwc_listings(body: bytes) -> list[JtwcListing]:
                 reasoning_link=reasoning_link if reasoning_link in html else None,
             )
         )
+    # An empty result would be shown as a calm basin, although the format has changed.
+    if not listings and "Warning #" in html:
+        raise ValueError("feed names a warning but links to no .tcw file")
     return listings

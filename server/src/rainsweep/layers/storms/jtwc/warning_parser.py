@@ -23,7 +23,7 @@ TRACK_ROW_PATTERN = re.compile(r"^\d\d(\d{8}) +(\d+[NS]) *(\d+[EW]) +(\d+)", re.
 # 096HR EXTRATROPICAL
 TRANSITION_PATTERN = re.compile(r"^(?:AMP)? +(\d{3})HR (EXTRATROPICAL|SUBTROPICAL|DISSIPATED)", re.MULTILINE)
 PRESSURE_PATTERN = re.compile(r"MINIMUM\s+CENTRAL\s+PRESSURE\s+AT\s+\d+Z\s+IS\s+(\d+)\s+MB")
-REASONING_PATTERN = re.compile(r"PROGNOSTIC\s+REASONING.+?RMKS/(.+?)/*\s*NNNN", re.DOTALL)
+DISCUSSION_PATTERN = re.compile(r"FORECAST DISCUSSION:(.+?)MODEL DISCUSSION:", re.DOTALL)
 
 BASIN_BY_REGION: dict[str, Basin] = {
     "L": "AL",
@@ -73,10 +73,11 @@ def parse_jtwc_storm(body: bytes) -> ParsedFeed[Storm]:
 
 
 def parse_reasoning(body: bytes) -> str:
-    reasoning = REASONING_PATTERN.search(body.decode(errors="replace"))
-    if reasoning is None:
-        raise ValueError("prognostic reasoning must have remarks that end with NNNN")
-    return reflow_paragraphs(reasoning[1])
+    """Return the forecast discussion. The other sections are technical analysis."""
+    discussion = DISCUSSION_PATTERN.search(body.decode(errors="replace"))
+    if discussion is None:
+        raise ValueError("prognostic reasoning must have a complete FORECAST DISCUSSION section")
+    return reflow_paragraphs(discussion[1])
 
 
 def _parse_positions(text: str, time: datetime) -> list[TrackPoint]:

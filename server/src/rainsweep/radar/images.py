@@ -7,7 +7,7 @@ import numpy as np
 from numpy.typing import NDArray
 from PIL import Image
 
-from rainsweep.radar.palette import COLOR_TABLE, NO_ECHO_DBZ, PixelCodes
+from rainsweep.radar.palette import COLOR_TABLE, NO_ECHO_DBZ, UNKNOWN_CODE, PixelCodes
 
 # A colour that several codes share decodes to the lowest of them.
 SORTED_COLORS, CODE_BY_SORTED_COLOR = np.unique(COLOR_TABLE.view(np.uint32), return_index=True)
@@ -31,9 +31,9 @@ def decode_radar_tile(png: bytes, tile_size: int) -> PixelCodes:
     return codes
 
 
-def decode_coverage_tile(png: bytes, tile_size: int) -> NDArray[np.bool_]:
-    """Return True where there is radar. The provider draws the rest in opaque black."""
-    return _read_rgba(png, tile_size)[..., 3] == 0
+def decode_coverage_tile(png: bytes, tile_size: int) -> PixelCodes:
+    """Return 0 where there is radar, and UNKNOWN_CODE where the provider draws opaque black."""
+    return np.where(_read_rgba(png, tile_size)[..., 3] == 0, 0, UNKNOWN_CODE).astype(np.uint8)
 
 
 def smooth_reflectivity(dbz: NDArray[np.float32]) -> NDArray[np.float32]:

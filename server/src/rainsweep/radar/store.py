@@ -1,0 +1,91 @@
+"""Decoded tiles as files, written by the worker and read by every process. All methods block: call them in a thread."""
+
+import math
+import shutil
+import zlib
+from collections.abc import Collection, Iterable, Iterator
+from contextlib import suppress
+from pathlib import Path
+from uuid import uuid4
+
+import numpy as np
+
+from rainsweep.radar.grid import PixelBounds, RadarGrid, Region, Tile, list_cell_indices
+from rainsweep.radar.history import FrameHistory, select_history
+from rainsweep.radar.palette import UNKNOWN_CODE, PixelCodes
+from rainsweep.runtime import Runtime
+
+
+class TileStore:
+    """One directory per Unix timestamp, with one file of compressed pixel codes per tile."""
+
+    def __init__(self, directory: Path, grid: RadarGrid) -> None:
+        self._directory = directory
+        self._grid = grid
+
+    def list_timestamps(self) -> list[int]:
+        """Newest first."""
+        return sorted((int(path.name) for path in self._directory.glob("[0-9]*")), reverse=True)
+
+    def find_timestamps(self, tiles: Collection[Tile]) -> Iterator[int]:
+        """Yield the timestamps that have all of `tiles`, newest first."""
+        for timestamp in self.list_timestamps():
+            if all(self.has_tile(timestamp, tile) for tile in tiles):
+                yield timestamp
+
+    def add_timestamp(self, timestamp: int) -> None:
+        (self._directory / str(timestamp)).mkdir(parents=True, exist_ok=True)
+
+    def has_tile(self, timestamp: int, tile: Tile) -> bool:
+        return self._get_path(timestamp, tile).exists()
+
+    def write_tile(self, timestamp: int, tile: Tile, codes: PixelCodes) -> None:
+        self.add_timestamp(timestamp)
+        path = self._get_path(timestamp, tile)
+        temporary_path = path.with_suffix(f".{uuid4().hex}.tmp")
+        temporary_path.write_bytes(zlib.compress(codes.tobytes(), level=1))
+        temporary_path.replace(path)
+
+    def read_tile(self, timestamp: int, tile: Tile | None) -> PixelCodes:
+        """A tile that is absent, or that a power failure damaged, is unknown throughout."""
+        shape = (self._grid.tile_size, self._grid.tile_size)
+        if tile:
+            with suppress(FileNotFoundError, zlib.error):
+                content = zlib.decompress(self._get_path(timestamp, tile).read_bytes(), bufsize=shape[0] * shape[1])
+                return np.frombuffer(content, np.uint8).reshape(shape)
+        return np.full(shape, UNKNOWN_CODE, np.uint8)
+
+    def read_newest_tile(self, tile: Tile) -> PixelCodes | None:
+        return next((self.read_tile(timestamp, tile) for timestamp in self.find_timestamps([tile])), None)
+
+    def read_pixels(self, timestamp: int, bounds: PixelBounds) -> PixelCodes:
+        tile_size = self._grid.tile_size
+        xs = list_cell_indices(bounds.left, bounds.width, tile_size)
+        ys = list_cell_indices(bounds.top, bounds.height, tile_size)
+        mosaic = np.block([[self.read_tile(timestamp, self._grid.wrap_tile(x, y)) for x in xs] for y in ys])
+        top, left = bounds.top % tile_size, bounds.left % tile_size
+        return mosaic[top : top + bounds.height, left : left + bounds.width]
+
+    def delete_before(self, min_timestamp: float) -> None:
+        """The newest directory stays, because its name tells a stale provider from a first start."""
+        for timestamp in self.list_timestamps()[1:]:
+            if timestamp < min_timestamp:
+                shutil.rmtree(self._directory / str(timestamp))
+
+    def _get_path(self, timestamp: int, tile: Tile) -> Path:
+        return self._directory / f"{timestamp}/{tile.x}_{tile.y}.zlib"
+
+
+class RadarStore:
+    def __init__(self, runtime: Runtime) -> None:
+        settings = runtime.settings.radar
+        directory = runtime.settings.data_directory / "radar" / f"{settings.tile_size}px_zoom{settings.zoom}"
+        self.grid = RadarGrid(settings.tile_size, settings.zoom)
+        self.frames = TileStore(directory / "frames", self.grid)
+        # A coverage tile is a dry frame: 0 where there is radar and UNKNOWN_CODE elsewhere.
+        self.coverage = TileStore(directory / "coverage", self.grid)
+
+    def find_history(self, regions: Iterable[Region], max_timestamp: float = math.inf) -> FrameHistory:
+        """Return the newest frames that are complete in all of `regions`."""
+        timestamps = self.frames.find_timestamps(self.grid.list_tiles(regions))
+        return select_history(timestamp for timestamp in timestamps if timestamp <= max_timestamp)

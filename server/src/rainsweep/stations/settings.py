@@ -1,5 +1,10 @@
-from pydantic import BaseModel
+from pydantic import BaseModel, PositiveInt
 
 
 class StationSettings(BaseModel):
-    pass
+    # An S3-style bucket with keys such as 2022/03/05/KDMX/KDMX20220305_232324_V06.
+    bucket_url: str | None = None
+    # Per API process. A decoding process takes about 300 MB.
+    decoder_process_count: PositiveInt = 2
+    max_pending_loads: PositiveInt = 32
+    max_pending_tiles: PositiveInt = 256

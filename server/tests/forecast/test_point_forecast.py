@@ -4,11 +4,10 @@ from datetime import UTC, date, datetime, timedelta
 import numpy as np
 import pytest
 
-from rainsweep.forecast.conditions import RadarObservation
 from rainsweep.forecast.point_forecast import build_forecast
 from rainsweep.forecast.sampling import ModelPoint
-from rainsweep.forecast.variables import compute_bucket_start
-from tests.support.model_cycles import CYCLE_TIME, build_model_cycle
+from rainsweep.radar.minute_forecast import CurrentPrecipitation
+from tests.support.model_cycles import CYCLE_TIME, accumulate_rain, build_model_cycle
 
 TOPEKA = (39.0, -96.0)
 # At the default time it is 06:00 in Topeka, and midnight falls on hours -1, 23, 47 and so on.
@@ -18,10 +17,6 @@ NOW_HOURS = 5
 def compute_forecast(location=TOPEKA, now_hours=NOW_HOURS, cycle_time=CYCLE_TIME, radar=None, **value_by_name):
     point = ModelPoint(build_model_cycle(cycle_time, **value_by_name), *location)
     return build_forecast(point, cycle_time + timedelta(hours=now_hours), radar)
-
-
-def accumulate_rain(mm_per_hr):
-    return lambda hour: mm_per_hr * (hour - compute_bucket_start(hour))
 
 
 @pytest.mark.parametrize("location", [TOPEKA, (90, 0), (-90, 180), (0, -180), (1.9, -157.4), (51.5, -1e-15)])
@@ -158,10 +153,10 @@ def test_condition_follows_the_model(value_by_name, expected):
 
 @pytest.mark.parametrize(("is_snow", "expected"), [(False, "rain"), (True, "snow")])
 def test_radar_adds_precipitation_that_the_model_missed(is_snow, expected):
-    assert compute_forecast(radar=RadarObservation(4, is_snow)).current.condition == expected
+    assert compute_forecast(radar=CurrentPrecipitation(4, is_snow)).current.condition == expected
 
 
 def test_dry_radar_removes_rain_from_the_current_condition_only():
-    forecast = compute_forecast(radar=RadarObservation(0, False), precipitation=accumulate_rain(4), cloud_cover=100)
+    forecast = compute_forecast(radar=CurrentPrecipitation(0, False), precipitation=accumulate_rain(4), cloud_cover=100)
 
     assert (forecast.current.condition, forecast.hours[0].condition) == ("cloudy", "rain")

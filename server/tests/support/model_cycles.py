@@ -6,12 +6,16 @@ import numpy as np
 
 from rainsweep.forecast.ingestion import encode_grid
 from rainsweep.forecast.store import CycleManifest, CycleStore, ModelCycle
-from rainsweep.forecast.variables import KELVIN, VARIABLES
+from rainsweep.forecast.variables import KELVIN, VARIABLES, compute_bucket_start
 from rainsweep.upstream.client import UpstreamError
 
 # Five hours before the fake clock's start.
 CYCLE_TIME = datetime(2026, 7, 28, 6, tzinfo=UTC)
 DEFAULT_TEMPERATURE_K = 293.15
+
+
+def accumulate_rain(mm_per_hr):
+    return lambda hour: mm_per_hr * (hour - compute_bucket_start(hour))
 
 
 def build_grid(variable, hour, value_by_name):

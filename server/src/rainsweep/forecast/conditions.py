@@ -3,11 +3,14 @@
 from dataclasses import dataclass, replace
 
 from rainsweep.forecast.schemas import Condition
+from rainsweep.radar.intensity import RainIntensity, classify_intensity
+from rainsweep.radar.minute_forecast import CurrentPrecipitation
 
-LIGHT_MM_PER_HR = 0.5
-MODERATE_MM_PER_HR = 2.5
-HEAVY_MM_PER_HR = 7.6
-
+CONDITION_BY_INTENSITY: dict[RainIntensity, Condition] = {
+    "light": "light_rain",
+    "moderate": "rain",
+    "heavy": "heavy_rain",
+}
 # A lower chance is shown as a number beside a dry icon.
 WET_CONDITION_MIN_CHANCE = 0.35
 THUNDERSTORM_MIN_CAPE = 1000
@@ -26,17 +29,11 @@ class Weather:
     is_freezing_rain: bool
 
 
-@dataclass(frozen=True)
-class RadarObservation:
-    mm_per_hr: float
-    is_snow: bool
-
-
-def apply_radar_observation(weather: Weather, observation: RadarObservation) -> Weather:
+def apply_radar_observation(weather: Weather, observation: CurrentPrecipitation) -> Weather:
     """Radar adds precipitation that the model missed, and removes precipitation that is not falling."""
     return replace(
         weather,
-        precipitation_chance=float(observation.mm_per_hr >= LIGHT_MM_PER_HR),
+        precipitation_chance=float(observation.mm_per_hr > 0),
         mm_per_hr=observation.mm_per_hr,
         is_snow=observation.is_snow,
     )
@@ -47,14 +44,11 @@ def classify_weather(weather: Weather) -> Condition:
         return _classify_sky(weather.cloud_cover_pct)
     if weather.is_freezing_rain:
         return "freezing_rain"
-    # GFS assigns no type to very light precipitation, however cold it is.
-    if weather.is_snow or weather.temperature_c <= 0:
+    if weather.is_snow:
         return "snow"
     if weather.cape >= THUNDERSTORM_MIN_CAPE and weather.mm_per_hr >= THUNDERSTORM_MIN_MM_PER_HR:
         return "thunderstorm"
-    if weather.mm_per_hr >= HEAVY_MM_PER_HR:
-        return "heavy_rain"
-    return "rain" if weather.mm_per_hr >= MODERATE_MM_PER_HR else "light_rain"
+    return CONDITION_BY_INTENSITY[classify_intensity(weather.mm_per_hr)]
 
 
 def _classify_sky(cloud_cover_pct: float) -> Condition:

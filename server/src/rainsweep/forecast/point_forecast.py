@@ -9,12 +9,13 @@ from zoneinfo import ZoneInfo
 import numpy as np
 
 from rainsweep.forecast import variables
-from rainsweep.forecast.conditions import RadarObservation, Weather, apply_radar_observation, classify_weather
+from rainsweep.forecast.conditions import Weather, apply_radar_observation, classify_weather
 from rainsweep.forecast.local_time import HOUR, LocalDay, find_time_zone, is_sun_up, list_local_days
 from rainsweep.forecast.precipitation import Neighbourhood, estimate_day_precipitation, read_neighbourhood
 from rainsweep.forecast.sampling import ModelPoint
 from rainsweep.forecast.schemas import CurrentConditions, DailyForecast, Forecast, HourlyForecast
 from rainsweep.forecast.temperature import FREEZING_POINT_K, TemperatureCurve, build_temperature_curve
+from rainsweep.radar.minute_forecast import CurrentPrecipitation
 
 HOUR_COUNT = 48
 DAY_COUNT = 10
@@ -36,7 +37,7 @@ class ModelDay:
     precipitation_chance: float
 
 
-def build_forecast(point: ModelPoint, now: datetime, radar_observation: RadarObservation | None) -> Forecast:
+def build_forecast(point: ModelPoint, now: datetime, radar_observation: CurrentPrecipitation | None) -> Forecast:
     time_zone = find_time_zone(point.lat, point.lon)
     curve = build_temperature_curve(point)
     neighbourhood = read_neighbourhood(point)
@@ -78,7 +79,8 @@ def _read_day(
             cape=capes[index],
             precipitation_chance=precipitation.chances[index],
             mm_per_hr=precipitation.mm_per_hr[index],
-            is_snow=precipitation.is_snow[index],
+            # GFS assigns no type to very light precipitation, however cold it is.
+            is_snow=precipitation.is_snow[index] or temperatures_c[index] <= 0,
             is_freezing_rain=precipitation.is_freezing_rain[index],
         )
         hours.append(ModelHour(start_time, weather, precipitation.expected_mm[index]))
@@ -86,7 +88,7 @@ def _read_day(
 
 
 def _build_current_conditions(
-    point: ModelPoint, weather: Weather, observation: RadarObservation | None, now: datetime
+    point: ModelPoint, weather: Weather, observation: CurrentPrecipitation | None, now: datetime
 ) -> CurrentConditions:
     def read_value(variable: variables.Variable) -> float:
         return float(point.interpolate_series(variable, point.cycle.convert_to_hours(now)))

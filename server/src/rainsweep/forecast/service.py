@@ -1,11 +1,16 @@
 import asyncio
 
+import structlog
+
 from rainsweep.api.errors import UnavailableError
 from rainsweep.forecast.point_forecast import build_forecast
 from rainsweep.forecast.sampling import ModelPoint
 from rainsweep.forecast.schemas import Forecast
 from rainsweep.forecast.store import CycleStore, ModelCycle
+from rainsweep.radar.minute_forecast import CurrentPrecipitation, find_current_precipitation
 from rainsweep.runtime import Runtime
+
+logger = structlog.get_logger()
 
 
 async def require_model_cycle(runtime: Runtime, error_code: str) -> ModelCycle:
@@ -23,4 +28,15 @@ async def compute_forecast(runtime: Runtime, lat: float, lon: float) -> Forecast
     cycle = await require_model_cycle(runtime, "forecast_unavailable")
     # Whole minutes keep the body, and so its ETag, stable between requests.
     now = runtime.get_time().replace(second=0, microsecond=0)
-    return await asyncio.to_thread(build_forecast, ModelPoint(cycle, lat, lon), now, None)
+    radar_observation = await _find_radar_observation(runtime, lat, lon)
+    return await asyncio.to_thread(build_forecast, ModelPoint(cycle, lat, lon), now, radar_observation)
+
+
+async def _find_radar_observation(runtime: Runtime, lat: float, lon: float) -> CurrentPrecipitation | None:
+    """Radar only refines the current condition, so no radar fault may fail the forecast."""
+    try:
+        async with asyncio.timeout(runtime.settings.forecast.radar_timeout_seconds):
+            return await find_current_precipitation(runtime, lat, lon)
+    except Exception as error:
+        logger.warning("forecast_served_without_radar", error=type(error).__name__)
+        return None

@@ -8,6 +8,8 @@ class ForecastSettings(BaseModel):
     url_template: str | None = None
     # The default stays under the 120 requests a minute that NOMADS allows.
     request_interval_seconds: NonNegativeFloat = 0.5
+    # The longest that a request waits for stored radar to be analysed.
+    radar_timeout_seconds: NonNegativeFloat = 0.15
 
     @field_validator("url_template")
     @classmethod

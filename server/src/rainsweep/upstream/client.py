@@ -20,9 +20,10 @@ CONDITIONAL_HEADER_BY_VALIDATOR = {"etag": "If-None-Match", "last-modified": "If
 class UpstreamError(Exception):
     """A request failed or its body is unusable. Messages name only the host, since a URL can hold a key."""
 
-    def __init__(self, message: str, status_code: int | None = None) -> None:
+    def __init__(self, message: str, status_code: int | None = None, retry_after: str | None = None) -> None:
         super().__init__(message)
         self.status_code = status_code
+        self.retry_after = retry_after
 
 
 class TransientUpstreamError(UpstreamError):
@@ -105,7 +106,8 @@ class UpstreamClient:
             async with asyncio.timeout(timeout_seconds), self._client.stream("GET", url, headers=headers) as response:
                 if response.is_error:
                     error_type = TransientUpstreamError if response.is_server_error else UpstreamError
-                    raise error_type(f"{url.host} answered HTTP {response.status_code}", response.status_code)
+                    message = f"{url.host} answered HTTP {response.status_code}"
+                    raise error_type(message, response.status_code, response.headers.get("retry-after"))
                 body = bytearray()
                 async for chunk in response.aiter_bytes():
                     body += chunk

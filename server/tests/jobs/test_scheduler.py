@@ -1,8 +1,10 @@
 import asyncio
 import time
+from dataclasses import replace
 from datetime import timedelta
 from unittest.mock import AsyncMock
 
+from rainsweep.database.notifications import publish_notification
 from rainsweep.jobs.job import Job, JobResult
 from rainsweep.jobs.scheduler import schedule_jobs
 from tests.support.polling import wait_until
@@ -33,3 +35,14 @@ async def test_hung_job_does_not_delay_another_job(runtime):
 
     async with schedule_jobs(runtime, [hung_job, job]):
         assert await wait_until(lambda: job.run.await_count) == 1
+
+
+async def test_notification_on_the_wake_topic_starts_the_job_within_its_interval(runtime):
+    job = replace(build_hourly_job(), wake_topic="wake")
+
+    async with schedule_jobs(runtime, [job]):
+        await wait_until(lambda: job.run.await_count)
+        async with runtime.create_session.begin() as session:
+            await publish_notification(session, "wake")
+
+        assert await wait_until(lambda: job.run.await_count == 2)

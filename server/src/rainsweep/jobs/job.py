@@ -24,4 +24,6 @@ class Job:
     run: Callable[[Runtime, AsyncSession], Awaitable[JobResult]]
     timeout: timedelta = timedelta(minutes=2)
     runs_after: tuple[str, ...] = ()
+    # A notification on this topic starts the job at once.
+    wake_topic: str | None = None
     is_enabled: Callable[[Settings], bool] = lambda settings: True

@@ -1,9 +1,10 @@
 import asyncio
 from collections.abc import AsyncIterator, Sequence
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy.exc import SQLAlchemyError
 
 from rainsweep.jobs.job import Job
 from rainsweep.jobs.runner import run_job_and_dependents
@@ -28,10 +29,30 @@ async def schedule_jobs(runtime: Runtime, jobs: Sequence[Job]) -> AsyncIterator[
             # A slow dependent must not suppress the next poll. The advisory lock prevents overlapping runs.
             max_instances=10,
         )
+    wake_tasks = [
+        _start_wake_task(runtime, job, job.wake_topic, enabled_jobs) for job in enabled_jobs if job.wake_topic
+    ]
     scheduler.start()
     try:
         yield
     finally:
+        for task in wake_tasks:
+            task.cancel()
         scheduler.shutdown(wait=False)
         # `shutdown` cancels the running jobs on the next iteration of the event loop.
         await asyncio.sleep(0)
+
+
+def _start_wake_task(runtime: Runtime, job: Job, topic: str, all_jobs: Sequence[Job]) -> asyncio.Task[None]:
+    """Run `job` on each notification on `topic`. Those that arrive during a run cause one more run."""
+    is_requested = asyncio.Event()
+    runtime.notifications.subscribe_to_topic(topic, lambda payload: is_requested.set())
+
+    async def run_on_request() -> None:
+        while await is_requested.wait():
+            is_requested.clear()
+            # During a database outage the runner logs the failure and then fails to store it.
+            with suppress(SQLAlchemyError):
+                await run_job_and_dependents(runtime, job, all_jobs)
+
+    return asyncio.create_task(run_on_request())

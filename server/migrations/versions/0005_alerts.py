@@ -13,8 +13,21 @@ def upgrade() -> None:
         "bulletin",
         sa.Column("digest", sa.Text(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("last_quoted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("digest", name=op.f("pk_bulletin")),
+    )
+    op.create_table(
+        "matched_agency",
+        sa.Column("agency", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("agency", name=op.f("pk_matched_agency")),
+    )
+    op.create_table(
+        "storm_state",
+        sa.Column("storm_id", sa.Text(), nullable=False),
+        sa.Column("agency", sa.Text(), nullable=False),
+        sa.Column("advisory_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("category", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("storm_id", name=op.f("pk_storm_state")),
     )
     op.create_table(
         "alert_event",
@@ -90,7 +103,7 @@ def upgrade() -> None:
         sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("dry_since", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("observed_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["device_id"], ["device.id"], name=op.f("fk_rain_suppression_device_id"), ondelete="CASCADE"
         ),
@@ -100,9 +113,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("device_id", name=op.f("pk_rain_suppression")),
     )
     op.create_index(op.f("ix_rain_suppression_event_id"), "rain_suppression", ["event_id"], unique=False)
+    op.add_column("job_run", sa.Column("is_mailed", sa.Boolean(), server_default="false", nullable=False))
 
 
 def downgrade() -> None:
+    op.drop_column("job_run", "is_mailed")
     op.drop_index(op.f("ix_rain_suppression_event_id"), table_name="rain_suppression")
     op.drop_table("rain_suppression")
     op.drop_table("alert_prefs")
@@ -119,4 +134,6 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_alert_event_device_id_sequence_number"), table_name="alert_event")
     op.drop_table("alert_event")
+    op.drop_table("storm_state")
+    op.drop_table("matched_agency")
     op.drop_table("bulletin")

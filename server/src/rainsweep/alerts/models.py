@@ -6,9 +6,12 @@ from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Integer, Text, U
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from rainsweep.alerts.preferences import Basin, RainIntensity, RainLeadMinutes
+from rainsweep.alerts.preferences import RainLeadMinutes
 from rainsweep.database.base import Base
 from rainsweep.devices.models import DeviceReference
+from rainsweep.layers.storms.classification import Basin, Category
+from rainsweep.layers.storms.schemas import Agency
+from rainsweep.radar.intensity import RainIntensity
 
 AlertKind = Literal["severe", "rain", "tropical", "quake", "test"]
 
@@ -46,7 +49,7 @@ class BulletinRow(Base):
 
     digest: Mapped[str] = mapped_column(primary_key=True)
     text: Mapped[str]
-    last_quoted_at: Mapped[datetime]
+    created_at: Mapped[datetime]
 
 
 class AlertEventRow(Base):
@@ -95,4 +98,23 @@ class RainSuppressionRow(Base):
     device_id: Mapped[DeviceReference] = mapped_column(primary_key=True)
     event_id: Mapped[UUID] = mapped_column(ForeignKey("alert_event.id", ondelete="CASCADE"), index=True)
     dry_since: Mapped[datetime | None]
-    checked_at: Mapped[datetime]
+    observed_at: Mapped[datetime]
+
+
+class StormStateRow(Base):
+    """The last advisory of a storm that the tropical matcher has seen."""
+
+    __tablename__ = "storm_state"
+
+    storm_id: Mapped[str] = mapped_column(primary_key=True)
+    agency: Mapped[Agency] = mapped_column(Text)
+    advisory_time: Mapped[datetime]
+    category: Mapped[Category | None] = mapped_column(Text)
+
+
+class MatchedAgencyRow(Base):
+    """An agency whose first list of storms, which alerts nobody, has been seen."""
+
+    __tablename__ = "matched_agency"
+
+    agency: Mapped[Agency] = mapped_column(Text, primary_key=True)

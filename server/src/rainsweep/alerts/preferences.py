@@ -7,10 +7,10 @@ from zoneinfo import ZoneInfo
 from pydantic import Field
 
 from rainsweep.api.schemas import ApiModel
+from rainsweep.layers.storms.classification import Basin
+from rainsweep.radar.intensity import RainIntensity
 
 RainLeadMinutes = Literal[15, 30, 60]
-RainIntensity = Literal["light", "moderate", "heavy"]
-Basin = Literal["AL", "EP", "CP", "WP", "IO", "SH"]
 MinuteOfDay = Annotated[int, Field(ge=0, lt=1440, description="Minutes after midnight in the device's time zone.")]
 
 MINUTES_PER_DAY = 1440

@@ -19,3 +19,4 @@ class JobRunRow(Base):
     duration_ms: Mapped[int]
     counts: Mapped[dict[str, int]] = mapped_column(JSONB)
     error: Mapped[str | None]
+    is_mailed: Mapped[bool] = mapped_column(server_default="false")

@@ -73,7 +73,9 @@ def _measure_boundaries(labels: NDArray[np.int32], phase: NDArray[np.float32]) -
     jump_sums = np.bincount(id_indices, np.concatenate([jumps, -jumps]))
 
     boundaries: Boundaries = defaultdict(dict)
-    for pair_id, gate_count, jump_sum in zip(unique_ids.tolist(), gate_counts.tolist(), jump_sums.tolist(), strict=True):
+    for pair_id, gate_count, jump_sum in zip(
+        unique_ids.tolist(), gate_counts.tolist(), jump_sums.tolist(), strict=True
+    ):
         region, neighbor = divmod(pair_id, label_count)
         boundaries[region][neighbor] = Boundary(gate_count, jump_sum)
     return boundaries

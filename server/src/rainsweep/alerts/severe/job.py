@@ -1,0 +1,57 @@
+import asyncio
+from collections.abc import Set
+from datetime import timedelta
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rainsweep.alerts.events import IS_PENDING, AlertKey, expire_events, insert_events, load_alerted_keys
+from rainsweep.alerts.models import AlertEventRow
+from rainsweep.alerts.severe.recipients import load_nearby_recipients
+from rainsweep.alerts.severe.rule import can_notify, match_warnings
+from rainsweep.database.id_sets import select_ids
+from rainsweep.jobs.job import Job, JobResult
+from rainsweep.layers.warnings.feed import INGEST_WARNINGS
+from rainsweep.layers.warnings.service import load_active_warnings
+from rainsweep.layers.warnings.zones import INGEST_ZONES
+from rainsweep.runtime import Runtime
+
+
+async def match_severe_alerts(runtime: Runtime, session: AsyncSession) -> JobResult:
+    """Every run matches all active warnings, so a device that moves into one is alerted."""
+    now = runtime.get_time()
+    active = await load_active_warnings(session, now)
+    warnings = list(filter(can_notify, active.warnings)) if active else []
+    recipients = await load_nearby_recipients(session, warnings)
+    # Once expired, the undelivered event of a warning that has been extended is renewed below.
+    await expire_events(session, AlertEventRow.kind == "severe", AlertEventRow.expires_at <= now)
+    alerted_keys = await load_alerted_keys(session, "severe", (warning.message.id for warning in warnings))
+    decision = await asyncio.to_thread(match_warnings, warnings, recipients, alerted_keys, now)
+    alert_count = await insert_events(session, decision.drafts, now)
+    counts = {
+        "warning_count": len(warnings),
+        "alert_count": alert_count,
+        "withdrawn_count": await _withdraw_uncovered_events(session, decision.covered_keys),
+    }
+    return JobResult(counts, has_new_data=alert_count > 0)
+
+
+async def _withdraw_uncovered_events(session: AsyncSession, covered_keys: Set[AlertKey]) -> int:
+    """A phone that comes back online must not announce a warning that has been cancelled for its location."""
+    pending_events = await session.execute(
+        select(AlertEventRow.id, AlertEventRow.source_id, AlertEventRow.device_id).where(
+            IS_PENDING, AlertEventRow.kind == "severe"
+        )
+    )
+    event_ids = [
+        event_id for event_id, source_id, device_id in pending_events if (source_id, device_id) not in covered_keys
+    ]
+    return await expire_events(session, AlertEventRow.id.in_(select_ids(event_ids)))
+
+
+MATCH_SEVERE_ALERTS = Job(
+    "match_severe_alerts",
+    timedelta(seconds=30),
+    match_severe_alerts,
+    runs_after=(INGEST_WARNINGS.name, INGEST_ZONES.name),
+)

@@ -1,0 +1,24 @@
+import textwrap
+from datetime import datetime
+
+from rainsweep.alerts.wording import ClockFormat, format_clock_time
+from rainsweep.layers.warnings.schemas import WeatherWarning
+
+# With the times, this fills the four lines of a lock screen notification.
+MAX_INSTRUCTION_LENGTH = 140
+
+
+def format_warning_body(
+    warning: WeatherWarning, place_name: str | None, clock_format: ClockFormat, now: datetime
+) -> str:
+    period = f"until {format_clock_time(warning.ends_at, now, clock_format)}"
+    if warning.starts_at > now:
+        period = f"from {format_clock_time(warning.starts_at, now, clock_format)} {period}"
+    instruction = textwrap.shorten(warning.instruction or "", MAX_INSTRUCTION_LENGTH, placeholder="…")
+    return f"For {place_name or 'your area'} {period}. {instruction}".rstrip()
+
+
+def format_official_text(warning: WeatherWarning) -> str:
+    areas = warning.area_description and f"Areas: {warning.area_description}"
+    sections = [warning.headline, warning.description, warning.instruction, areas, f"Source: {warning.sender_name}"]
+    return "\n\n".join(section.strip() for section in sections if section)

@@ -1,0 +1,83 @@
+"""Reads pending alerts as they are to be shown now, and records their acknowledgement."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, Select, func, select, tuple_, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rainsweep.alerts.events import IS_PENDING
+from rainsweep.alerts.models import AlertEventRow, AlertPrefsRow
+from rainsweep.alerts.preferences import is_within_quiet_hours
+from rainsweep.alerts.recipients import select_recipients
+from rainsweep.alerts.wording import format_title
+from rainsweep.database.id_sets import select_ids, unnest_ids
+from rainsweep.devices.models import DeviceRow
+from rainsweep.push.schemas import MAX_ALERTS_PER_MESSAGE, PendingAlerts, PushedAlert
+
+KINDS_EXEMPT_FROM_QUIET_HOURS = ("severe", "test")
+
+
+def select_pending_alerts(now: datetime) -> Select[*tuple[Any, ...]]:
+    """Severe warnings come first. Pass each row to `build_pushed_alert`."""
+    return (
+        select_recipients(
+            AlertEventRow.id,
+            AlertEventRow.device_id,
+            AlertEventRow.kind,
+            AlertEventRow.title,
+            AlertEventRow.body,
+            AlertEventRow.starts_at,
+            DeviceRow.push_token,
+            DeviceRow.time_zone,
+            AlertPrefsRow.quiet_hours,
+            AlertPrefsRow.quiet_start_min,
+            AlertPrefsRow.quiet_end_min,
+        )
+        .join(AlertEventRow, AlertEventRow.device_id == DeviceRow.id)
+        .where(IS_PENDING, AlertEventRow.expires_at > now)
+        .order_by(AlertEventRow.kind != "severe", AlertEventRow.sequence_number)
+    )
+
+
+def build_pushed_alert(row: Row[*tuple[Any, ...]], now: datetime) -> PushedAlert:
+    is_silent = (
+        bool(row.quiet_hours)
+        and row.kind not in KINDS_EXEMPT_FROM_QUIET_HOURS
+        and is_within_quiet_hours(now, row.time_zone, row.quiet_start_min, row.quiet_end_min)
+    )
+    title = format_title(row.kind, row.title, row.starts_at, now)
+    return PushedAlert(id=row.id, kind=row.kind, title=title, body=row.body, is_silent=is_silent)
+
+
+async def load_pending_alerts(
+    session: AsyncSession, device_ids: Collection[UUID], now: datetime
+) -> dict[UUID, PendingAlerts]:
+    """The result has an entry for each of `device_ids` that still exists."""
+    is_requested = DeviceRow.id.in_(select_ids(device_ids))
+    alerts_by_device_id = defaultdict(list)
+    for row in await session.execute(select_pending_alerts(now).where(is_requested)):
+        alerts_by_device_id[row.device_id].append(build_pushed_alert(row, now))
+    return {
+        device_id: PendingAlerts(alerts=alerts_by_device_id[device_id][:MAX_ALERTS_PER_MESSAGE])
+        for device_id in await session.scalars(select(DeviceRow.id).where(is_requested))
+    }
+
+
+async def store_acknowledgements(
+    session: AsyncSession, acknowledgements: Collection[tuple[UUID, UUID]], now: datetime
+) -> None:
+    """Each item is (device id, alert id), so a device cannot acknowledge another device's alert."""
+    device_ids = [device_id for device_id, _ in acknowledgements]
+    alert_ids = [alert_id for _, alert_id in acknowledgements]
+    acknowledged_pairs = select(unnest_ids(device_ids), unnest_ids(alert_ids))
+    await session.execute(
+        update(AlertEventRow)
+        .where(tuple_(AlertEventRow.device_id, AlertEventRow.id).in_(acknowledged_pairs))
+        .where(AlertEventRow.acknowledged_at.is_(None))
+        .values(acknowledged_at=now, sent_at=func.coalesce(AlertEventRow.sent_at, now))
+        .execution_options(synchronize_session=False)
+    )

@@ -1,0 +1,101 @@
+import re
+
+import pytest
+
+from rainsweep.push.gateway import get_push_gateway
+from tests.support.alerts import list_pushed_alerts, list_pushed_titles, run_job_chain, update_prefs
+from tests.support.radar import build_rain_band, store_radar_frames
+from tests.support.rain import stub_minute_forecast
+
+
+@pytest.fixture
+def check_rain(runtime, clock, device, monkeypatch):
+    async def advance_and_check(after_minutes=0, outcome="delivered", **weather):
+        clock.advance_time(minutes=after_minutes)
+        get_push_gateway(runtime).outcome = outcome
+        stub_minute_forecast(monkeypatch, **weather)
+        await run_job_chain(runtime, "match_rain_alerts")
+        await run_job_chain(runtime, "send_alerts")
+
+    return advance_and_check
+
+
+async def test_approaching_band_on_radar_alerts(runtime, device):
+    store_radar_frames(runtime, 39.05, -95.68, build_rain_band(arrival_minutes=15, duration_minutes=30))
+
+    await run_job_chain(runtime, "match_rain_alerts")
+
+    [title] = list_pushed_titles(runtime)
+    assert int(re.fullmatch(r"\w+ rain in (\d+) min", title)[1]) == pytest.approx(15, abs=5)
+
+
+async def test_missing_radar_does_not_alert(runtime, device):
+    await run_job_chain(runtime, "match_rain_alerts")
+
+    assert list_pushed_titles(runtime) == []
+
+
+async def test_job_runs_without_devices(runtime):
+    await run_job_chain(runtime, "match_rain_alerts")
+
+    assert list_pushed_titles(runtime) == []
+
+
+@pytest.mark.parametrize(("fix_age_minutes", "expected_count"), [(180, 1), (181, 0)])
+async def test_fix_older_than_3_h_is_skipped(runtime, check_rain, fix_age_minutes, expected_count):
+    await check_rain(after_minutes=fix_age_minutes)
+
+    assert len(list_pushed_titles(runtime)) == expected_count
+
+
+async def test_chosen_place_never_gets_too_old(runtime, check_rain, choose_place):
+    await choose_place("Home", 39.05, -95.68)
+
+    await check_rain(after_minutes=10_000)
+
+    assert len(list_pushed_titles(runtime)) == 1
+
+
+@pytest.mark.parametrize(
+    "change", [{"enabled": False}, {"rain": False}, {"rainLeadMin": 15}, {"rainMinIntensity": "heavy"}]
+)
+async def test_preference_prevents_the_alert(client, runtime, device, check_rain, change):
+    await update_prefs(client, device, **change)
+
+    await check_rain()
+
+    assert list_pushed_titles(runtime) == []
+
+
+async def test_second_alert_waits_for_a_dry_spell_after_the_cooldown(runtime, check_rain):
+    await check_rain()
+    await check_rain(after_minutes=100, observed_mm_per_hr=[3, 0, 0, 0], minutes=(20, 30))
+    await check_rain(after_minutes=10, minutes=(10, 20))
+
+    assert list_pushed_titles(runtime) == ["Moderate rain in 25 min", "Moderate rain in 10 min"]
+
+
+async def test_cooldown_counts_from_the_successful_send(runtime, check_rain):
+    await check_rain(outcome="refused")
+    await check_rain(after_minutes=10)
+    await check_rain(after_minutes=85)
+
+    assert list_pushed_titles(runtime) == ["Moderate rain in 15 min"]
+
+
+async def test_alert_that_expired_without_reaching_the_phone_starts_no_cooldown(runtime, check_rain):
+    await check_rain(outcome="accepted")
+    await check_rain(after_minutes=30)
+
+    assert len(list_pushed_titles(runtime)) == 2
+
+
+async def test_acknowledgement_after_the_expiry_starts_the_cooldown(client, runtime, device, check_rain):
+    await check_rain(outcome="accepted")
+    await check_rain(after_minutes=30, probability=0)
+    [alert] = list_pushed_alerts(runtime)
+
+    await client.post("/push/acknowledgements", json={"alertIds": [str(alert.id)]}, headers=device.headers)
+    await check_rain(after_minutes=5)
+
+    assert list_pushed_alerts(runtime) == [alert]

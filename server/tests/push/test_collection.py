@@ -1,0 +1,52 @@
+from datetime import timedelta
+
+from tests.support.alerts import create_events
+from tests.support.devices import register_device
+
+
+async def collect_alerts(client, device):
+    return (await client.post("/push/collections", headers=device.headers)).raise_for_status().json()["alerts"]
+
+
+async def acknowledge_alert(client, device, alert):
+    response = await client.post("/push/acknowledgements", json={"alertIds": [alert["id"]]}, headers=device.headers)
+    response.raise_for_status()
+
+
+async def test_alert_is_pending_until_it_is_acknowledged(client, runtime, device):
+    await create_events(runtime, device)
+    await collect_alerts(client, device)
+    [alert] = await collect_alerts(client, device)
+
+    await acknowledge_alert(client, device, alert)
+
+    assert await collect_alerts(client, device) == []
+
+
+async def test_device_does_not_collect_alerts_of_another(client, runtime, device):
+    await create_events(runtime, await register_device(client))
+
+    assert await collect_alerts(client, device) == []
+
+
+async def test_device_cannot_acknowledge_an_alert_of_another(client, runtime, device):
+    await create_events(runtime, device)
+    [alert] = await collect_alerts(client, device)
+
+    await acknowledge_alert(client, await register_device(client), alert)
+
+    assert await collect_alerts(client, device) == [alert]
+
+
+async def test_collected_rain_alert_counts_its_minutes_from_now(client, runtime, clock, device):
+    await create_events(runtime, device, kind="rain", title="Light rain", starts_at=clock.time + timedelta(minutes=25))
+    clock.advance_time(minutes=18)
+
+    assert [alert["title"] for alert in await collect_alerts(client, device)] == ["Light rain in 7 min"]
+
+
+async def test_expired_alert_is_not_collected_even_while_the_worker_is_down(client, runtime, clock, device):
+    await create_events(runtime, device)
+    clock.advance_time(minutes=30)
+
+    assert await collect_alerts(client, device) == []

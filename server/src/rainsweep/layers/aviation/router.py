@@ -1,0 +1,28 @@
+import asyncio
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Request, Response
+
+from rainsweep.api.caching import build_public_response, encode_json_body
+from rainsweep.api.dependencies import CurrentRuntime
+from rainsweep.layers.aviation.feeds import LAYER_ID
+from rainsweep.layers.aviation.schemas import AirportBounds, Airports, AviationAdvisories
+from rainsweep.layers.aviation.service import AirportCache, build_advisories
+from rainsweep.layers.responses import serve_layer
+
+router = APIRouter(prefix="/layers/aviation", tags=["layers"])
+
+
+@router.get("", response_model=AviationAdvisories)
+async def get_aviation_advisories(request: Request) -> Response:
+    """AIRMETs and SIGMETs that have not expired."""
+    return await serve_layer(request, LAYER_ID, build_advisories)
+
+
+@router.get("/airports", response_model=Airports)
+async def get_airports(
+    request: Request, runtime: CurrentRuntime, bounds: Annotated[AirportBounds, Query()]
+) -> Response:
+    """Airports within the bounds that have a recent METAR."""
+    airports = await runtime.get_component(AirportCache).find_airports(bounds)
+    return build_public_response(request, await asyncio.to_thread(encode_json_body, airports), max_age_seconds=0)

@@ -2,6 +2,7 @@ from pathlib import Path
 
 from pydantic import SecretStr
 
+from dev.forecast.source import STAND_IN_FORECAST_SETTINGS
 from dev.operator_login import TEST_OPERATOR_SETTINGS
 from dev.upstream.routes import FEED_URLS, RADAR_INDEX_URL
 from rainsweep.radar.settings import RadarSettings
@@ -22,5 +23,9 @@ def build_live_settings(database_url: str, data_directory: Path) -> Settings:
 
 
 def build_stand_in_settings(database_url: str, data_directory: Path) -> Settings:
-    upstream_settings = {"feeds": FEED_URLS, "radar": RadarSettings(index_url=RADAR_INDEX_URL)}
+    upstream_settings = {
+        "feeds": FEED_URLS,
+        "radar": RadarSettings(index_url=RADAR_INDEX_URL),
+        "forecast": STAND_IN_FORECAST_SETTINGS,
+    }
     return build_live_settings(database_url, data_directory).model_copy(update=upstream_settings)

@@ -4,22 +4,15 @@ import numpy as np
 import pytest
 
 from rainsweep.radar.minute_forecast import find_current_precipitation
-from tests.support.radar import NO_COVERAGE, build_rain_band, store_radar_frames
-
-TOPEKA = (39.048, -95.678)
-
-
-async def request_forecast(client, lat=TOPEKA[0], lon=TOPEKA[1]):
-    return await client.get("/minute-forecast", params={"lat": lat, "lon": lon})
-
-
-async def fetch_summary(client, *location):
-    return (await request_forecast(client, *location)).raise_for_status().json()["summary"]
-
-
-async def fetch_error(client, *location):
-    response = await request_forecast(client, *location)
-    return response.status_code, response.json()["code"]
+from tests.support.radar import (
+    NO_COVERAGE,
+    TOPEKA,
+    build_rain_band,
+    fetch_error,
+    fetch_summary,
+    request_forecast,
+    store_radar_frames,
+)
 
 
 async def test_forecast_has_minutes_1_to_60_from_now(client, runtime, clock):

@@ -7,6 +7,9 @@ from rainsweep.radar.mercator import compute_km_per_pixel
 from rainsweep.radar.palette import NO_ECHO_DBZ, convert_dbz_to_codes
 from rainsweep.radar.store import RadarStore
 
+TOPEKA = (39.048, -95.678)
+PARIS = (48.857, 2.352)
+
 
 def build_uniform_weather(dbz):
     return lambda east_km, north_km, minutes: dbz
@@ -51,3 +54,16 @@ def store_radar_frames(
         for tile in grid.list_tiles(regions):
             codes = draw_weather_tile(grid, tile, lat, lon, compute_dbz, minutes, is_snow)
             store.frames.write_tile(timestamp, tile, codes)
+
+
+async def request_forecast(client, lat=TOPEKA[0], lon=TOPEKA[1]):
+    return await client.get("/minute-forecast", params={"lat": lat, "lon": lon})
+
+
+async def fetch_summary(client, *location):
+    return (await request_forecast(client, *location)).raise_for_status().json()["summary"]
+
+
+async def fetch_error(client, *location):
+    response = await request_forecast(client, *location)
+    return response.status_code, response.json()["code"]

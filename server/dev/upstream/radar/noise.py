@@ -21,7 +21,7 @@ class Noise:
     spectral_slope: float
     radians_per_hour: float
 
-    def sample_field(self, east_km: Field, north_km: Field, hours: float) -> Field:
+    def sample_field(self, east_km: NDArray[np.floating], north_km: NDArray[np.floating], hours: float) -> Field:
         """Return values with mean 0 and standard deviation 1. The coordinates broadcast to two dimensions."""
         x, y = (np.array(km, np.float32) for km in np.broadcast_arrays(east_km % TEXTURE_SIZE, north_km % TEXTURE_SIZE))
         return np.asarray(cv2.remap(_build_texture(self, hours), x, y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_WRAP))

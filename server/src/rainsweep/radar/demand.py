@@ -30,11 +30,9 @@ async def record_demand(runtime: Runtime, regions: Collection[Region]) -> None:
 
 
 async def list_requested_regions(runtime: Runtime) -> list[Region]:
-    """Delete expired demand and return the rest, most recent first, up to the configured cap."""
-    statement = (
-        select(RadarDemandRow.region_column, RadarDemandRow.region_row)
-        .order_by(RadarDemandRow.requested_at.desc())
-        .limit(runtime.settings.radar.max_requested_regions)
+    """Delete expired demand and return the rest, most recent first."""
+    statement = select(RadarDemandRow.region_column, RadarDemandRow.region_row).order_by(
+        RadarDemandRow.requested_at.desc()
     )
     cutoff = runtime.get_time() - DEMAND_LIFETIME
     # In the job's own transaction the deletion would block API requests until the run ends.

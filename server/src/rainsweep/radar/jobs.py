@@ -2,6 +2,7 @@
 
 import asyncio
 from datetime import timedelta
+from typing import TypeVar
 
 from cachetools import TTLCache
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,12 +11,15 @@ from rainsweep.jobs.job import Job, JobResult
 from rainsweep.radar.budget import BudgetedClient, open_budgeted_client
 from rainsweep.radar.demand import list_alert_regions, list_requested_regions
 from rainsweep.radar.downloader import COVERAGE_PERIOD_SECONDS, TileDownloader
+from rainsweep.radar.grid import Tile
 from rainsweep.radar.history import is_frame_fresh
 from rainsweep.radar.provider import RadarIndex, parse_radar_index
 from rainsweep.radar.quality import CorruptTileError
 from rainsweep.radar.store import RadarStore
 from rainsweep.runtime import Runtime
 from rainsweep.upstream.client import UpstreamError
+
+ItemT = TypeVar("ItemT")
 
 FRAME_RETENTION_SECONDS = 2 * 3600
 COVERAGE_RETENTION_SECONDS = 3 * COVERAGE_PERIOD_SECONDS
@@ -34,9 +38,7 @@ async def ingest_radar(runtime: Runtime, session: AsyncSession) -> JobResult:
     now = runtime.get_time()
     await asyncio.to_thread(store.frames.delete_before, now.timestamp() - FRAME_RETENTION_SECONDS)
     await asyncio.to_thread(store.coverage.delete_before, now.timestamp() - COVERAGE_RETENTION_SECONDS)
-    alert_tiles = store.grid.list_tiles(await list_alert_regions(session, store.grid, now))
-    all_requested_tiles = store.grid.list_tiles(await list_requested_regions(runtime))
-    requested_tiles = [tile for tile in all_requested_tiles if tile not in alert_tiles]
+    alert_tiles, requested_tiles = await _list_needed_tiles(runtime, session)
     # API demand leaves enough for the alert tiles of a frame that appears in the next minute.
     alert_reserved_count = INDEX_RESERVED_COUNT + min(len(alert_tiles), runtime.settings.radar.requests_per_minute // 2)
 
@@ -57,6 +59,20 @@ async def ingest_radar(runtime: Runtime, session: AsyncSession) -> JobResult:
         "rejected_count": len(downloader.errors) - len(failures),
     }
     return JobResult(counts, has_new_data=has_new_alert_tiles)
+
+
+async def _list_needed_tiles(runtime: Runtime, session: AsyncSession) -> tuple[list[Tile], list[Tile]]:
+    """Return the tiles for rain alerts and the further tiles for API requests, each in order of priority."""
+    grid = runtime.get_component(RadarStore).grid
+    alert_regions = await list_alert_regions(session, grid, runtime.get_time())
+    requested_regions = _exclude_items(await list_requested_regions(runtime), set(alert_regions))
+    alert_tiles = grid.list_tiles(alert_regions)
+    requested_tiles = grid.list_tiles(requested_regions[: runtime.settings.radar.max_requested_regions])
+    return alert_tiles, _exclude_items(requested_tiles, set(alert_tiles))
+
+
+def _exclude_items(items: list[ItemT], excluded_items: set[ItemT]) -> list[ItemT]:
+    return [item for item in items if item not in excluded_items]
 
 
 async def _fetch_fresh_index(runtime: Runtime, client: BudgetedClient) -> RadarIndex:

@@ -56,7 +56,7 @@ DBZ_BY_CODE[UNKNOWN_CODE] = np.nan
 
 def convert_codes_to_dbz(codes: PixelCodes) -> NDArray[np.float32]:
     """Return NO_ECHO_DBZ where it is dry and NaN where it is unknown."""
-    return DBZ_BY_CODE[codes]
+    return DBZ_BY_CODE.take(codes)
 
 
 def convert_dbz_to_codes(dbz: NDArray[np.float32], is_snow: NDArray[np.bool_] | bool = False) -> PixelCodes:

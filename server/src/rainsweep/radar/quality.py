@@ -34,7 +34,7 @@ def remove_clutter(frames: PixelCodes, km_per_pixel: float) -> None:
     if len(frames) < MIN_CLUTTER_FRAME_COUNT:
         return
     has_echo = (convert_codes_to_dbz(frames) >= MIN_CLUTTER_DBZ).any(axis=0)
-    _, label_image = cv2.connectedComponents(has_echo.view(np.uint8))
+    _, label_image = cv2.connectedComponents(np.asarray(has_echo, np.uint8))
     rows, columns = np.unravel_index(np.flatnonzero(has_echo), has_echo.shape)
     labels = label_image[rows, columns].astype(np.intp)
     pixel_codes = frames[:, rows, columns]

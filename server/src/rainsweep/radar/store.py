@@ -4,7 +4,6 @@ import math
 import shutil
 import zlib
 from collections.abc import Collection, Iterable, Iterator
-from contextlib import suppress
 from pathlib import Path
 from uuid import uuid4
 
@@ -46,23 +45,30 @@ class TileStore:
         temporary_path.write_bytes(zlib.compress(codes.tobytes(), level=1))
         temporary_path.replace(path)
 
-    def read_tile(self, timestamp: int, tile: Tile | None) -> PixelCodes:
-        """A tile that is absent, or that a power failure damaged, is unknown throughout."""
-        shape = (self._grid.tile_size, self._grid.tile_size)
-        if tile:
-            with suppress(FileNotFoundError, zlib.error):
-                content = zlib.decompress(self._get_path(timestamp, tile).read_bytes(), bufsize=shape[0] * shape[1])
-                return np.frombuffer(content, np.uint8).reshape(shape)
-        return np.full(shape, UNKNOWN_CODE, np.uint8)
+    def read_tile(self, timestamp: int, tile: Tile) -> PixelCodes | None:
+        """Return None for a tile that is absent or that a power failure damaged."""
+        tile_size = self._grid.tile_size
+        try:
+            content = zlib.decompress(self._get_path(timestamp, tile).read_bytes(), bufsize=tile_size**2)
+        except (FileNotFoundError, zlib.error):
+            return None
+        return np.frombuffer(content, np.uint8).reshape(tile_size, tile_size)
 
     def read_newest_tile(self, tile: Tile) -> PixelCodes | None:
         return next((self.read_tile(timestamp, tile) for timestamp in self.find_timestamps([tile])), None)
 
     def read_pixels(self, timestamp: int, bounds: PixelBounds) -> PixelCodes:
+        """Pixels without a tile are unknown."""
         tile_size = self._grid.tile_size
+
+        def read_cell(x: int, y: int) -> PixelCodes:
+            tile = self._grid.wrap_tile(x, y)
+            codes = self.read_tile(timestamp, tile) if tile else None
+            return np.full((tile_size, tile_size), UNKNOWN_CODE, np.uint8) if codes is None else codes
+
         xs = list_cell_indices(bounds.left, bounds.width, tile_size)
         ys = list_cell_indices(bounds.top, bounds.height, tile_size)
-        mosaic = np.block([[self.read_tile(timestamp, self._grid.wrap_tile(x, y)) for x in xs] for y in ys])
+        mosaic = np.block([[read_cell(x, y) for x in xs] for y in ys])
         top, left = bounds.top % tile_size, bounds.left % tile_size
         return mosaic[top : top + bounds.height, left : left + bounds.width]
 

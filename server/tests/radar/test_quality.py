@@ -1,0 +1,65 @@
+import numpy as np
+import pytest
+
+from rainsweep.radar.downloader import decode_plausible_tile
+from rainsweep.radar.images import build_palette_image, encode_png
+from rainsweep.radar.palette import UNKNOWN_CODE
+from rainsweep.radar.quality import CorruptTileError, remove_clutter
+
+
+def draw_square(size, dbz, left=41):
+    codes = np.zeros((256, 256), np.uint8)
+    codes[37 : 37 + size, left : left + size] = dbz + 32
+    return codes
+
+
+def decode_square(size, dbz):
+    return decode_plausible_tile(encode_png(build_palette_image(draw_square(size, dbz))), 256)
+
+
+@pytest.mark.parametrize(("size", "dbz"), [(32, 54), (32, 40), (96, 19)])
+def test_large_block_of_one_value_is_corrupt(size, dbz):
+    with pytest.raises(CorruptTileError):
+        decode_square(size, dbz)
+
+
+@pytest.mark.parametrize(("size", "dbz"), [(31, 54), (95, 39), (200, 18)])
+def test_small_or_weak_block_is_plausible(size, dbz):
+    assert np.count_nonzero(decode_square(size, dbz)) == size**2
+
+
+def test_small_weak_stationary_echo_is_removed():
+    frames = np.stack([draw_square(6, dbz) for dbz in (24, 27, 22, 25)])
+
+    remove_clutter(frames, km_per_pixel=1)
+
+    assert not frames.any()
+
+
+@pytest.mark.parametrize(
+    "squares",
+    [
+        [(8, 25, left) for left in (40, 42, 44, 46)],
+        [(6, dbz) for dbz in (25, 25, 28, 35)],
+        [(size, 25) for size in (3, 5, 7, 9)],
+        [(40, 25)] * 4,
+        [(6, 25)] * 2,
+    ],
+    ids=["slow", "strengthening", "growing", "widespread", "short history"],
+)
+def test_rain_is_not_taken_for_clutter(squares):
+    frames = np.stack([draw_square(*square) for square in squares])
+    expected = frames.copy()
+
+    remove_clutter(frames, km_per_pixel=1)
+
+    assert (frames == expected).all()
+
+
+def test_unknown_pixels_under_clutter_stay_unknown():
+    frames = np.stack([draw_square(6, 25)] * 4)
+    frames[-1, 38, 42] = UNKNOWN_CODE
+
+    remove_clutter(frames, km_per_pixel=1)
+
+    assert frames[frames > 0].tolist() == [UNKNOWN_CODE]

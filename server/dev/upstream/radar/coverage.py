@@ -45,8 +45,11 @@ def compute_network_coverage(lats: Field, lons: Field) -> NDArray[np.bool_]:
     for west, south, east, north in NETWORK_BOUNDS:
         center = ((south + north) / 2, (west + east) / 2)
         east_km, north_km = compute_offsets_km(lats, lons, *center)
-        half_width_km, half_height_km = compute_offsets_km(np.array([north]), np.array([east]), *center)
+        half_width_km, half_height_km = compute_offsets_km(
+            np.full(1, north, np.float32), np.full(1, east, np.float32), *center
+        )
         east_gap_km = np.maximum(np.abs(east_km) - half_width_km, 0)
         north_gap_km = np.maximum(np.abs(north_km) - half_height_km, 0)
-        is_covered |= east_gap_km**2 < (RADAR_RANGE_KM**2 - north_gap_km**2)[:, None]
+        if max(east_gap_km.min(), north_gap_km.min()) < RADAR_RANGE_KM:
+            is_covered |= east_gap_km**2 < (RADAR_RANGE_KM**2 - north_gap_km**2)[:, None]
     return is_covered

@@ -39,8 +39,9 @@ async def ingest_radar(runtime: Runtime, session: AsyncSession) -> JobResult:
     await asyncio.to_thread(store.frames.delete_before, now.timestamp() - FRAME_RETENTION_SECONDS)
     await asyncio.to_thread(store.coverage.delete_before, now.timestamp() - COVERAGE_RETENTION_SECONDS)
     alert_tiles, requested_tiles = await _list_needed_tiles(runtime, session)
-    # API demand leaves enough for the alert tiles of a frame that appears in the next minute.
-    alert_reserved_count = INDEX_RESERVED_COUNT + min(len(alert_tiles), runtime.settings.radar.requests_per_minute // 2)
+    # API demand leaves enough to find a frame that appears in the next minute and to download its alert tiles.
+    next_frame_count = min(INDEX_RESERVED_COUNT + len(alert_tiles), runtime.settings.radar.requests_per_minute // 2)
+    alert_reserved_count = INDEX_RESERVED_COUNT + next_frame_count
 
     async with open_budgeted_client(runtime) as client:
         downloader = TileDownloader(runtime, client, await _fetch_fresh_index(runtime, client))

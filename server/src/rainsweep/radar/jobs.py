@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.jobs.job import Job, JobResult
 from rainsweep.radar.budget import BudgetedClient, open_budgeted_client
-from rainsweep.radar.demand import list_alert_regions, list_requested_regions
+from rainsweep.radar.demand import DEMAND_TOPIC, list_alert_regions, list_requested_regions
 from rainsweep.radar.downloader import COVERAGE_PERIOD_SECONDS, TileDownloader
 from rainsweep.radar.grid import Tile
 from rainsweep.radar.history import is_frame_fresh
@@ -95,5 +95,5 @@ async def _fetch_fresh_index(runtime: Runtime, client: BudgetedClient) -> RadarI
     return index
 
 
-INGEST_RADAR = Job("ingest_radar", timedelta(seconds=30), ingest_radar)
+INGEST_RADAR = Job("ingest_radar", timedelta(seconds=30), ingest_radar, wake_topic=DEMAND_TOPIC)
 RADAR_JOBS = [INGEST_RADAR]

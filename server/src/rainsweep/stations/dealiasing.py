@@ -16,10 +16,11 @@ from numpy.typing import NDArray
 BAND_COUNT = 3
 # Gates count as neighbours across a gap without echo of up to this many gates or radials.
 MAX_GAP = 100
-# Windows are (gates, radials).
-SPECKLE_WINDOW = (11, 7)
+# Windows are (gates, radials). This one is larger than a tornado, whose few gates are not smooth either.
+NOISE_WINDOW = (17, 11)
 MEAN_WIND_WINDOW = (81, 41)
-MIN_SOLID_ECHO_FRACTION = 0.7
+MAX_SMOOTH_STEP_M_PER_S = 5.0
+MIN_SMOOTH_FRACTION = 0.4
 
 
 class Boundary(NamedTuple):
@@ -38,16 +39,16 @@ def dealias_velocity(velocity: NDArray[np.float32], nyquist_by_radial: NDArray[n
     # Sectors of a cut can have different Nyquist velocities. Rounding a jump to whole folds tolerates that.
     boundaries = _measure_boundaries(labels, velocity / np.median(intervals))
     folds = _merge_regions(boundaries, region_sizes=np.bincount(labels.ravel()))
-    return _refold_speckle(velocity + folds[labels] * intervals, intervals)
+    return _refold_noise(velocity + folds[labels] * intervals, intervals)
 
 
-def _refold_speckle(velocity: NDArray[np.float32], intervals: NDArray[np.float32]) -> NDArray[np.float32]:
-    """Chains of noisy gates in patchy echo unfold to false extremes, so these take the fold nearest the mean wind."""
-    is_measured = np.isfinite(velocity).astype(np.float32)
-    is_speckle = cv2.blur(is_measured, SPECKLE_WINDOW) < MIN_SOLID_ECHO_FRACTION
-    coverage = np.maximum(cv2.blur(is_measured, MEAN_WIND_WINDOW), 1e-6)
+def _refold_noise(velocity: NDArray[np.float32], intervals: NDArray[np.float32]) -> NDArray[np.float32]:
+    """Chains of gates in clutter or patchy echo unfold to false extremes. They take the fold nearest the mean wind."""
+    is_smooth = np.abs(np.diff(velocity, append=velocity[:, -1:])) < MAX_SMOOTH_STEP_M_PER_S
+    is_noise = cv2.blur(is_smooth.astype(np.float32), NOISE_WINDOW) < MIN_SMOOTH_FRACTION
+    coverage = np.maximum(cv2.blur(np.isfinite(velocity).astype(np.float32), MEAN_WIND_WINDOW), 1e-6)
     mean_wind = cv2.blur(np.nan_to_num(velocity), MEAN_WIND_WINDOW) / coverage
-    return np.asarray(velocity - is_speckle * np.rint((velocity - mean_wind) / intervals) * intervals, np.float32)
+    return np.asarray(velocity - is_noise * np.rint((velocity - mean_wind) / intervals) * intervals, np.float32)
 
 
 def _label_regions(phase: NDArray[np.float32]) -> NDArray[np.int32]:

@@ -53,6 +53,9 @@ class VolumeSummary:
     # In scan order. A tilt can occur several times.
     cuts: list[Cut]
 
+    def find_nearest_tilt(self, tilt: float) -> float:
+        return min((cut.tilt for cut in self.cuts), key=lambda scanned_tilt: abs(scanned_tilt - tilt))
+
     def describe_station(self, site: RadarSite | None) -> RadarStation:
         return RadarStation(
             id=self.station_id,

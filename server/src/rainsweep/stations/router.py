@@ -19,16 +19,18 @@ MAX_FRAME_COUNT = 8
 router = APIRouter(prefix="/stations", tags=["stations"], dependencies=[Depends(get_premium_device)])
 
 
-async def get_site(station_id: Annotated[str, Path(pattern="^[A-Za-z]{4}$")]) -> RadarSite:
+async def get_site(station_id: Annotated[str, Path(alias="stationId", pattern="^[A-Za-z]{4}$")]) -> RadarSite:
     if station_id.upper() not in SITE_BY_ID:
-        raise NotFoundError("station_not_found", f"station_id must be an operational NEXRAD site, got {station_id}.")
+        raise NotFoundError("station_not_found", f"stationId must be an operational NEXRAD site, got {station_id}.")
     return SITE_BY_ID[station_id.upper()]
 
 
 RequestedSite = Annotated[RadarSite, Depends(get_site)]
 
 
-async def get_frame_key(site: RequestedSite, frame_id: Annotated[str, Path(pattern=FRAME_ID_PATTERN)]) -> FrameKey:
+async def get_frame_key(
+    site: RequestedSite, frame_id: Annotated[str, Path(alias="frameId", pattern=FRAME_ID_PATTERN)]
+) -> FrameKey:
     return FrameKey.parse_frame_id(site.id, frame_id)
 
 
@@ -40,7 +42,7 @@ async def list_stations(runtime: CurrentRuntime) -> list[StationListing]:
     return await list_station_statuses(runtime)
 
 
-@router.get("/{station_id}/scan")
+@router.get("/{stationId}/scan")
 async def get_station_scan(
     site: RequestedSite,
     runtime: CurrentRuntime,
@@ -53,7 +55,7 @@ async def get_station_scan(
 
 
 @router.get(
-    "/{station_id}/frames/{frame_id}/tiles/{z}/{x}/{y}.png",
+    "/{stationId}/frames/{frameId}/tiles/{z}/{x}/{y}.png",
     response_class=Response,
     responses={200: {"content": {"image/png": {}}}},
 )
@@ -66,7 +68,7 @@ async def get_station_tile(
     return Response(png, media_type="image/png", headers=PREMIUM_CACHE_HEADERS)
 
 
-@router.get("/{station_id}/frames/{frame_id}/gate")
+@router.get("/{stationId}/frames/{frameId}/gate")
 async def get_gate_reading(key: RequestedFrame, lat: Latitude, lon: Longitude, runtime: CurrentRuntime) -> GateReading:
     """The measurement above a point."""
     return read_gate(await runtime.get_component(StationCache).require_sweep(key), lat, lon)

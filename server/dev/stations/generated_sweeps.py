@@ -65,7 +65,8 @@ def generate_sweep(scenario: Scenario, site: RadarSite, time: datetime, tilt: fl
 
 
 def _convert_to_degrees(site: RadarSite, east_km: Field, north_km: Field) -> tuple[Field, Field]:
-    return site.lat + north_km / KM_PER_DEGREE, site.lon + east_km / KM_PER_DEGREE / float(np.cos(np.radians(site.lat)))
+    lons = site.lon + east_km / KM_PER_DEGREE / np.cos(np.radians(site.lat))
+    return site.lat + north_km / KM_PER_DEGREE, lons.astype(np.float32)
 
 
 def _sample_mosaic(scenario: Scenario, site: RadarSite, time: datetime, distances_km: Field) -> Field:

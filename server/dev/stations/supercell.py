@@ -36,4 +36,5 @@ def compute_vortex_wind(east_km: Field, north_km: Field) -> tuple[Field, Field]:
     """Return the eastward and northward wind in m/s of anticlockwise Rankine vortices."""
     radius_km = np.hypot(east_km, north_km) + 1e-3
     speed = sum(peak * np.minimum(radius_km / peak_km, (peak_km / radius_km) ** 1.4) for peak_km, peak in VORTICES)
-    return -speed * north_km / radius_km, speed * east_km / radius_km
+    rotation_rate = np.asarray(speed / radius_km, np.float32)
+    return -rotation_rate * north_km, rotation_rate * east_km

@@ -41,7 +41,7 @@ def compute_polar_coordinates(
     north_km = polar_km * np.cos(station_lat) - outward_km * np.sin(station_lat)
     chords_km = np.sqrt(outward_km**2 + east_km**2 + polar_km**2)
     distances_km = 2 * EARTH_RADIUS_KM * np.arcsin(np.minimum(chords_km / (2 * EARTH_RADIUS_KM), 1))
-    return distances_km, np.degrees(np.arctan2(east_km, north_km))
+    return np.asarray(distances_km, np.float32), np.degrees(np.arctan2(east_km, north_km))
 
 
 def sample_gates(sweep: Sweep, lats: ArrayLike, lons: ArrayLike) -> GateSamples:

@@ -28,8 +28,9 @@ def test_small_or_weak_block_is_plausible(size, dbz):
     assert np.count_nonzero(decode_square(size, dbz)) == size**2
 
 
-def test_small_weak_stationary_echo_is_removed():
-    frames = np.stack([draw_square(6, dbz) for dbz in (24, 27, 22, 25)])
+@pytest.mark.parametrize("sizes", [(6, 6, 6, 6), (6, 0, 5, 6)], ids=["steady", "flickering"])
+def test_small_weak_stationary_echo_is_removed(sizes):
+    frames = np.stack([draw_square(size, 25) for size in sizes])
 
     remove_clutter(frames, km_per_pixel=1)
 

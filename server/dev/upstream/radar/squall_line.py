@@ -30,4 +30,4 @@ def compute_squall_dbz(east_km: Field, north_km: Field, hours: float) -> Field:
 
     scattered_distance_squared = ((depth_km + 10) / 140) ** 2 + ((north_km + 175) / 90) ** 2
     scattered_dbz = saturate_dbz(12 - 24 * scattered_distance_squared + 17 * cells + 8 * sheet, 33, slope=0.5)
-    return np.maximum(core_dbz, np.maximum(trailing_dbz, scattered_dbz))
+    return np.asarray(np.maximum(core_dbz, np.maximum(trailing_dbz, scattered_dbz)))

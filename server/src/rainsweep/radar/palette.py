@@ -3,6 +3,7 @@
 A pixel code is an index into the colour table: dBZ + 32, plus 128 for snow.
 """
 
+import cv2
 import numpy as np
 from numpy.typing import NDArray
 
@@ -56,7 +57,10 @@ DBZ_BY_CODE[UNKNOWN_CODE] = np.nan
 
 def convert_codes_to_dbz(codes: PixelCodes) -> NDArray[np.float32]:
     """Return NO_ECHO_DBZ where it is dry and NaN where it is unknown."""
-    return DBZ_BY_CODE.take(codes)
+    dbz = np.empty(codes.shape, np.float32)
+    # NumPy indexing would first widen every code to 64 bits.
+    cv2.LUT(codes.reshape(1, -1), DBZ_BY_CODE, dst=dbz.reshape(1, -1))
+    return dbz
 
 
 def convert_dbz_to_codes(dbz: NDArray[np.float32], is_snow: NDArray[np.bool_] | bool = False) -> PixelCodes:

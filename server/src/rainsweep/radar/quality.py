@@ -13,7 +13,7 @@ MIN_CLUTTER_DBZ = 15
 MAX_CLUTTER_DBZ = 30
 MAX_CLUTTER_AREA_KM2 = 400
 # The share of an echo's footprint over all frames that the average frame fills. Motion lowers it.
-MIN_CLUTTER_OCCUPANCY = 0.8
+MIN_CLUTTER_OCCUPANCY = 0.6
 
 
 class CorruptTileError(ValueError):

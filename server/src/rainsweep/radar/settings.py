@@ -12,6 +12,6 @@ class RadarSettings(BaseModel):
     # Regions kept up to date for API requests, in addition to those that have rain alerts.
     max_requested_regions: PositiveInt = 100
     # How long a request waits for the first download of its region.
-    wait_timeout_seconds: NonNegativeFloat = 5
+    wait_timeout_seconds: NonNegativeFloat = 8
     # Nowcasts held in memory by each API process.
     region_cache_size: PositiveInt = 48

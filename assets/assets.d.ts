@@ -1,0 +1,15 @@
+// Metro turns an imported asset into its id in the asset registry.
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.pbf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.pmtiles' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,5 @@
+import type { PermissionService } from '@/core/permissions';
+
+export interface AlertServices {
+  notifications: PermissionService;
+}

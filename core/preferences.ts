@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import type { StoredValue } from '@/core/storage/valueStore';
+import { unitsSchema, type Units } from '@/core/units';
+
+export const HAS_COMPLETED_ONBOARDING: StoredValue<boolean> = {
+  key: 'hasCompletedOnboarding',
+  version: 1,
+  schema: z.boolean(),
+  defaultValue: false,
+};
+
+/** A unit that the user has not chosen follows the phone's locale. */
+export const UNIT_OVERRIDES: StoredValue<Partial<Units>> = {
+  key: 'unitOverrides',
+  version: 1,
+  schema: unitsSchema.partial(),
+  defaultValue: {},
+};
+
+const mapStyleSchema = z.enum(['system', 'light', 'dark']);
+export type MapStyle = z.infer<typeof mapStyleSchema>;
+
+export const MAP_STYLE: StoredValue<MapStyle> = {
+  key: 'mapStyle',
+  version: 1,
+  schema: mapStyleSchema,
+  defaultValue: 'system',
+};
+
+export const HAS_ADS_CONSENT: StoredValue<boolean> = {
+  key: 'hasAdsConsent',
+  version: 1,
+  schema: z.boolean(),
+  defaultValue: false,
+};

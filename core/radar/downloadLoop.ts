@@ -1,0 +1,40 @@
+import { SECOND_MS } from '@/core/time';
+import { waitForDelay } from '@/core/waitForDelay';
+
+import type { RadarIndex } from './provider';
+import type { RadarServices } from './services';
+import type { Tile } from './tiles';
+import { selectLoopFrames } from './timeline';
+
+// After a camera move, older frames wait for the camera to rest and leave requests for the next moves.
+export const HISTORY_IDLE_DELAY_MS = 2 * SECOND_MS;
+export const RESERVED_REQUEST_COUNT = 20;
+// One failure can be a missing frame. More in a row mean that the provider or the network is down.
+const MAX_CONSECUTIVE_FAILURES = 3;
+
+export interface LoopRequest {
+  index: RadarIndex;
+  tiles: Tile[];
+  loopMinutes: number;
+  hasCameraMoved: boolean;
+  signal: AbortSignal;
+}
+
+/** Downloads the newest frame, then the coverage mask, then the older frames from newest to oldest. */
+export async function downloadLoop(radar: RadarServices, request: LoopRequest): Promise<void> {
+  const { downloader, frameCache, coverageCache } = radar;
+  const { index, tiles, hasCameraMoved, signal } = request;
+  const [newestFrame, ...olderFrames] = selectLoopFrames(index.frames, request.loopMinutes).reverse();
+  if (!newestFrame) return;
+
+  const newestRequest = { cache: frameCache, frame: newestFrame, tiles, reservedCount: 0, signal };
+  let failureCount = (await downloader.downloadFrame(newestRequest)) ? 0 : 1;
+
+  if (hasCameraMoved) await waitForDelay(HISTORY_IDLE_DELAY_MS, signal);
+  const historyRequest = { ...newestRequest, reservedCount: hasCameraMoved ? RESERVED_REQUEST_COUNT : 0 };
+  await downloader.downloadFrame({ ...historyRequest, cache: coverageCache, frame: index.coverageMask });
+  for (const frame of olderFrames) {
+    if (signal.aborted || failureCount >= MAX_CONSECUTIVE_FAILURES) return;
+    failureCount = (await downloader.downloadFrame({ ...historyRequest, frame })) ? 0 : failureCount + 1;
+  }
+}

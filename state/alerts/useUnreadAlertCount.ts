@@ -1,0 +1,3 @@
+export function useUnreadAlertCount(): number {
+  return 0;
+}

@@ -1,0 +1,75 @@
+import { createContext, useMemo, useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
+
+import type { Viewport } from '@/core/geo/viewport';
+import { selectCachedLoop, type CachedFrame, type CachedLoop } from '@/core/radar/cachedFrames';
+import type { TileCache } from '@/core/radar/tileCache';
+import { buildTimelineSteps, selectLoopFrames, type TimelineStep } from '@/core/radar/timeline';
+import { SECOND_MS } from '@/core/time';
+import { useIsOnline, useIsScreenActive } from '@/state/activity';
+import { useDeviceLocation } from '@/state/location/deviceLocation';
+import { useMapViewport } from '@/state/mainMap';
+import { useServices } from '@/state/services';
+import { useLayerPrefs } from '@/state/useLayerPrefs';
+import { useRequiredContext } from '@/state/useRequiredContext';
+import { useSustainedFlag } from '@/state/useSustainedFlag';
+
+import { useLoopDownload } from './useLoopDownload';
+import { usePreloadedFrames, type PreloadedFrames } from './usePreloadedFrames';
+
+const SLOW_PROVIDER_DELAY_MS = 4 * SECOND_MS;
+
+export interface RadarLoop {
+  steps: TimelineStep[];
+  mountedFrames: CachedFrame[];
+  coverageMask: PreloadedFrames<CachedFrame>;
+  latestTime: number | undefined;
+  isViewCovered: boolean;
+  /** Offline, or the provider is slow or refusing: newer frames may exist than those shown. */
+  isInterrupted: boolean;
+  retryDownload(): void;
+}
+
+const RadarLoopContext = createContext<RadarLoop | null>(null);
+
+function useCachedLoop(cache: TileCache, viewport: Viewport | null): CachedLoop {
+  const tiles = useSyncExternalStore(cache.subscribe, cache.getTiles);
+  return useMemo(
+    () => (viewport ? selectCachedLoop(tiles, viewport) : { frames: [], isViewCovered: false }),
+    [tiles, viewport],
+  );
+}
+
+export function RadarLoopProvider({ isEnabled, children }: PropsWithChildren<{ isEnabled: boolean }>): ReactNode {
+  const { frameCache, coverageCache } = useServices().radar;
+  const [{ loopMinutes }] = useLayerPrefs();
+  const isActive = useIsScreenActive() && isEnabled;
+  const isOnline = useIsOnline();
+  const viewport = useMapViewport();
+  // The camera moves when the fix arrives, so the view before it gets only the newest frame.
+  const downloadMinutes = useDeviceLocation().status === 'locating' ? 0 : loopMinutes;
+
+  const { newestFrameTime, isIndexUnreachable, hasAttemptEnded, retryDownload } = useLoopDownload(
+    viewport,
+    downloadMinutes,
+    isActive,
+  );
+  const { frames, isViewCovered } = useCachedLoop(frameCache, viewport);
+  const { readyFrames, mountedFrames } = usePreloadedFrames(selectLoopFrames(frames, loopMinutes));
+  const coverageMask = usePreloadedFrames(useCachedLoop(coverageCache, viewport).frames.slice(-1));
+  const steps = useMemo(() => buildTimelineSteps(readyFrames, []), [readyFrames]);
+
+  const isBehind = !isViewCovered || (frames.at(-1)?.time ?? 0) < (newestFrameTime ?? Infinity);
+  const isSlow = useSustainedFlag(isActive && isBehind, SLOW_PROVIDER_DELAY_MS);
+  const isInterrupted = !isOnline || isIndexUnreachable || isSlow || (hasAttemptEnded && !isViewCovered);
+  const latestTime = readyFrames.at(-1)?.time;
+
+  const loop = useMemo(
+    () => ({ steps, mountedFrames, coverageMask, latestTime, isViewCovered, isInterrupted, retryDownload }),
+    [steps, mountedFrames, coverageMask, latestTime, isViewCovered, isInterrupted, retryDownload],
+  );
+  return <RadarLoopContext value={loop}>{children}</RadarLoopContext>;
+}
+
+export function useRadarLoop(): RadarLoop {
+  return useRequiredContext(RadarLoopContext);
+}

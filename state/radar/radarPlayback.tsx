@@ -1,0 +1,64 @@
+import {
+  createContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { findStepIndex, getStepDurationMs, type TimelineStep } from '@/core/radar/timeline';
+import { useIsScreenActive } from '@/state/activity';
+import { useRequiredContext } from '@/state/useRequiredContext';
+
+import { useRadarLoop } from './radarLoop';
+
+export interface RadarPlayback {
+  step: TimelineStep | undefined;
+  stepIndex: number;
+  isPlaying: boolean;
+  setIsPlaying(isPlaying: boolean): void;
+  /** Pauses on `step`. */
+  seekToStep(step: TimelineStep): void;
+}
+
+const RadarPlaybackContext = createContext<RadarPlayback | null>(null);
+
+/** The position is a time, which stays valid while frames load. Null follows the latest frame. */
+function getPosition(step: TimelineStep | undefined): number | null {
+  return step && step.kind !== 'latest' ? step.time : null;
+}
+
+/** Separate from the loop's provider, so that a step renders only the components that read it. */
+export function RadarPlaybackProvider({ children }: PropsWithChildren): ReactNode {
+  const { steps } = useRadarLoop();
+  const isScreenActive = useIsScreenActive();
+  const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
+  const [position, setPosition] = useState<number | null>(null);
+  const stepIndex = findStepIndex(steps, position);
+
+  const isAnimating = isPlaying && isScreenActive && steps.length > 1;
+  const stepDurationMs = getStepDurationMs(steps, stepIndex);
+  const advanceStep = useEffectEvent(() => setPosition(getPosition(steps[(stepIndex + 1) % steps.length])));
+  useEffect(() => {
+    if (!isAnimating) return;
+    const timer = setInterval(() => advanceStep(), stepDurationMs);
+    return () => clearInterval(timer);
+  }, [isAnimating, stepDurationMs]);
+
+  const step = steps[stepIndex];
+  const playback = useMemo(() => {
+    const seekToStep = (targetStep: TimelineStep): void => {
+      setIsPlaying(false);
+      setPosition(getPosition(targetStep));
+    };
+    return { step, stepIndex, isPlaying, setIsPlaying, seekToStep };
+  }, [step, stepIndex, isPlaying]);
+  return <RadarPlaybackContext value={playback}>{children}</RadarPlaybackContext>;
+}
+
+export function useRadarPlayback(): RadarPlayback {
+  return useRequiredContext(RadarPlaybackContext);
+}

@@ -1,0 +1,1 @@
+export { ForecastScreen as default } from '@/ui/forecast/ForecastScreen';

@@ -1,0 +1,36 @@
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import type { ReactNode } from 'react';
+
+import { isRadarDelayed } from '@/core/radar/timeline';
+import { formatTimestamp } from '@/core/time';
+import { useLocale } from '@/state/locale';
+import { useRadarLoop } from '@/state/radar/radarLoop';
+import { useNow } from '@/state/useNow';
+import { MapNotice } from '@/ui/map/MapNotice';
+
+export function RadarNotices(): ReactNode {
+  const { latestTime, isViewCovered, isInterrupted, retryDownload } = useRadarLoop();
+  const { uses24HourClock } = useLocale();
+  const now = useNow();
+  const retryAction = { label: 'Retry', onPress: retryDownload };
+
+  if (latestTime === undefined) {
+    return isInterrupted && <MapNotice tone="caution" message="Couldn't load radar" action={retryAction} />;
+  }
+  return (
+    <>
+      {isRadarDelayed(latestTime, now) && <MapNotice tone="caution" icon={ClockIcon} message="Radar delayed" />}
+      {isInterrupted && (
+        <MapNotice
+          tone="caution"
+          icon={CloudSlashIcon}
+          message={`Data from ${formatTimestamp(latestTime, now, uses24HourClock)}`}
+        />
+      )}
+      {isInterrupted && !isViewCovered && (
+        <MapNotice tone="caution" message="Radar partly missing" action={retryAction} />
+      )}
+    </>
+  );
+}

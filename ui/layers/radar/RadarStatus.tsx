@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react';
+
+import { formatAge } from '@/core/time';
+import { useRadarIndexQuery } from '@/state/radar/useRadarIndexQuery';
+import { useServices } from '@/state/services';
+import { useNow } from '@/state/useNow';
+
+export function RadarStatus(): string {
+  const { frameCache } = useServices().radar;
+  const tiles = useSyncExternalStore(frameCache.subscribe, frameCache.getTiles);
+  const { isError } = useRadarIndexQuery(false);
+  const now = useNow();
+  if (tiles.length > 0) return `Updated ${formatAge(Math.max(...tiles.map(({ time }) => time)), now)}`;
+  return isError ? 'Unavailable right now' : 'Loading…';
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER, MAP_PANEL_MAX_FONT_SCALE } from '@/theme';
+import { WarningBanner } from '@/ui/alerts/WarningBanner';
+import { FontScaleLimit } from '@/ui/common/FontScaleLimit';
+import { ConditionsChip } from '@/ui/forecast/ConditionsChip';
+import { LegendPanel } from '@/ui/layers/LegendPanel';
+import { PlaybackPanel } from '@/ui/layers/radar/PlaybackPanel';
+import { useEnabledLayers } from '@/ui/layers/useEnabledLayers';
+import { useBottomClearance } from '@/ui/navigation/tabBarLayout';
+import { ChooseLocationBanner } from '@/ui/places/ChooseLocationBanner';
+import { AdBanner } from '@/ui/premium/AdBanner';
+
+import { MapAttribution } from './MapAttribution';
+import { MapControls } from './MapControls';
+import { RecentreButton } from './RecentreButton';
+
+const PANEL_GAP = 8;
+
+/** The panels that float over the Map tab. They are laid out in one column, so none can cover another. */
+export function MapOverlay({ isRadarEnabled }: { isRadarEnabled: boolean }): ReactNode {
+  const paddingTop = useSafeAreaInsets().top + PANEL_GAP;
+  const paddingBottom = useBottomClearance() + PANEL_GAP;
+  const layers = useEnabledLayers();
+
+  return (
+    <FontScaleLimit maxScale={MAP_PANEL_MAX_FONT_SCALE}>
+      <View style={[styles.overlay, { paddingTop, paddingBottom }]}>
+        <View style={[styles.row, styles.topRow]}>
+          <View style={styles.column}>
+            <ConditionsChip />
+            <WarningBanner />
+            <ChooseLocationBanner />
+            {layers.map(({ id, Notices }) => (
+              <Notices key={id} />
+            ))}
+          </View>
+          <MapControls />
+        </View>
+        <View style={[styles.row, styles.bottomRow]}>
+          <View style={styles.column}>
+            <AdBanner />
+            <MapAttribution hasRadarMosaic={isRadarEnabled} />
+          </View>
+          <RecentreButton />
+        </View>
+        <LegendPanel />
+        {isRadarEnabled && <PlaybackPanel />}
+      </View>
+    </FontScaleLimit>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, gap: PANEL_GAP, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', gap: PANEL_GAP, pointerEvents: 'box-none' },
+  topRow: { flexGrow: 1, alignItems: 'flex-start' },
+  bottomRow: { alignItems: 'flex-end' },
+  column: { flex: 1, gap: 6, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,28 @@
+import { waitForMap } from '@/tests/browser/support/map';
+import { openApp } from '@/tests/browser/support/openApp';
+import { expect, test } from '@/tests/browser/support/test';
+
+import { captureScreen } from './captureScreen';
+
+test('onboarding', async ({ page }) => {
+  await openApp(page, { isFirstRun: true });
+  await expect(page.getByText('See the rain coming')).toBeVisible();
+  await captureScreen(page, 'onboarding-location');
+  await page.getByRole('button', { name: 'Allow location' }).click();
+  await captureScreen(page, 'onboarding-notifications');
+});
+
+test('map', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByText(/^Latest ·/)).toBeVisible();
+  await captureScreen(page, 'map');
+  await page.getByRole('button', { name: 'Layers' }).click();
+  await captureScreen(page, 'layers-sheet');
+});
+
+test('map without location', async ({ page }) => {
+  await openApp(page, { locationPermission: 'denied', layerPrefs: { isLegendVisible: true } });
+  await expect(page.getByText(/^Latest ·/)).toBeVisible();
+  await waitForMap(page);
+  await captureScreen(page, 'map-location-denied');
+});

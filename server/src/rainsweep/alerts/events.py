@@ -18,16 +18,12 @@ IS_MISSED = and_(AlertEventRow.acknowledged_at.is_(None), AlertEventRow.is_expir
 
 INSERT_EVENTS = text("""
     WITH draft AS (
-        SELECT device.id AS device_id, kind, source_id, title, body, bulletin_digest, lat, lon, starts_at, ends_at,
-            expires_at
+        SELECT device_id, kind, source_id, title, body, bulletin_digest, lat, lon, starts_at, ends_at, expires_at
         FROM json_to_recordset(CAST(:drafts_json AS json)) AS item(
             device_ids uuid[], kind text, source_id text, title text, body text, bulletin_digest text,
             lat float8, lon float8, starts_at timestamptz, ends_at timestamptz, expires_at timestamptz
         )
         CROSS JOIN unnest(item.device_ids) AS recipient(device_id)
-        JOIN device ON device.id = recipient.device_id
-        -- Without the lock, one device deleted during the statement would fail the insert for all the others.
-        FOR KEY SHARE OF device
     ), renewed AS (
         UPDATE alert_event AS event
         SET is_expired = false, sent_at = NULL, body = draft.body, bulletin_digest = draft.bulletin_digest,
@@ -41,7 +37,9 @@ INSERT_EVENTS = text("""
             device_id, kind, source_id, title, body, bulletin_digest, lat, lon, starts_at, ends_at, expires_at,
             created_at
         )
-        SELECT *, :now FROM draft
+        SELECT draft.*, :now FROM draft JOIN device ON device.id = draft.device_id
+        -- Without the lock, one device deleted during the statement would fail the insert for all the others.
+        FOR KEY SHARE OF device
         ON CONFLICT DO NOTHING
         RETURNING 1
     )

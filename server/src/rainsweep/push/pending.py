@@ -3,16 +3,16 @@
 from collections import defaultdict
 from collections.abc import Collection
 from datetime import datetime
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row, Select, func, select, tuple_, update
+from sqlalchemy import Select, func, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.alerts.events import IS_PENDING
-from rainsweep.alerts.models import AlertEventRow, AlertPrefsRow
+from rainsweep.alerts.models import AlertEventRow, AlertKind, AlertPrefsRow
 from rainsweep.alerts.preferences import is_within_quiet_hours
-from rainsweep.alerts.recipients import select_recipients
+from rainsweep.alerts.recipients import apply_default, select_recipients
 from rainsweep.alerts.wording import format_title
 from rainsweep.database.id_sets import select_ids, unnest_ids
 from rainsweep.devices.models import DeviceRow
@@ -21,8 +21,31 @@ from rainsweep.push.schemas import MAX_ALERTS_PER_MESSAGE, PendingAlerts, Pushed
 KINDS_EXEMPT_FROM_QUIET_HOURS = ("severe", "test")
 
 
-def select_pending_alerts(now: datetime) -> Select[*tuple[Any, ...]]:
-    """Severe warnings come first. Pass each row to `build_pushed_alert`."""
+class PendingEvent(NamedTuple):
+    id: UUID
+    device_id: UUID
+    kind: AlertKind
+    title: str
+    body: str
+    starts_at: datetime | None
+    push_token: str
+    time_zone: str
+    quiet_hours: bool
+    quiet_start_min: int
+    quiet_end_min: int
+
+    def build_alert(self, now: datetime) -> PushedAlert:
+        is_silent = (
+            self.quiet_hours
+            and self.kind not in KINDS_EXEMPT_FROM_QUIET_HOURS
+            and is_within_quiet_hours(now, self.time_zone, self.quiet_start_min, self.quiet_end_min)
+        )
+        title = format_title(self.kind, self.title, self.starts_at, now)
+        return PushedAlert(id=self.id, kind=self.kind, title=title, body=self.body, is_silent=is_silent)
+
+
+def select_pending_events(now: datetime) -> Select[*tuple[Any, ...]]:
+    """Severe warnings come first. The columns are the fields of PendingEvent."""
     return (
         select_recipients(
             AlertEventRow.id,
@@ -33,24 +56,14 @@ def select_pending_alerts(now: datetime) -> Select[*tuple[Any, ...]]:
             AlertEventRow.starts_at,
             DeviceRow.push_token,
             DeviceRow.time_zone,
-            AlertPrefsRow.quiet_hours,
-            AlertPrefsRow.quiet_start_min,
-            AlertPrefsRow.quiet_end_min,
+            apply_default(AlertPrefsRow.quiet_hours),
+            apply_default(AlertPrefsRow.quiet_start_min),
+            apply_default(AlertPrefsRow.quiet_end_min),
         )
         .join(AlertEventRow, AlertEventRow.device_id == DeviceRow.id)
         .where(IS_PENDING, AlertEventRow.expires_at > now)
         .order_by(AlertEventRow.kind != "severe", AlertEventRow.sequence_number)
     )
-
-
-def build_pushed_alert(row: Row[*tuple[Any, ...]], now: datetime) -> PushedAlert:
-    is_silent = (
-        bool(row.quiet_hours)
-        and row.kind not in KINDS_EXEMPT_FROM_QUIET_HOURS
-        and is_within_quiet_hours(now, row.time_zone, row.quiet_start_min, row.quiet_end_min)
-    )
-    title = format_title(row.kind, row.title, row.starts_at, now)
-    return PushedAlert(id=row.id, kind=row.kind, title=title, body=row.body, is_silent=is_silent)
 
 
 async def load_pending_alerts(
@@ -59,8 +72,8 @@ async def load_pending_alerts(
     """The result has an entry for each of `device_ids` that still exists."""
     is_requested = DeviceRow.id.in_(select_ids(device_ids))
     alerts_by_device_id = defaultdict(list)
-    for row in await session.execute(select_pending_alerts(now).where(is_requested)):
-        alerts_by_device_id[row.device_id].append(build_pushed_alert(row, now))
+    for event in map(PendingEvent._make, await session.execute(select_pending_events(now).where(is_requested))):
+        alerts_by_device_id[event.device_id].append(event.build_alert(now))
     return {
         device_id: PendingAlerts(alerts=alerts_by_device_id[device_id][:MAX_ALERTS_PER_MESSAGE])
         for device_id in await session.scalars(select(DeviceRow.id).where(is_requested))

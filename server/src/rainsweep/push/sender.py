@@ -17,7 +17,7 @@ from rainsweep.database.id_sets import select_ids
 from rainsweep.devices.models import DeviceRow
 from rainsweep.jobs.job import JobResult
 from rainsweep.push.gateway import PushMessage, SendOutcome, get_push_gateway
-from rainsweep.push.pending import build_pushed_alert, select_pending_alerts
+from rainsweep.push.pending import PendingEvent, select_pending_events
 from rainsweep.runtime import Runtime
 
 # A warning that arrives during a long run waits for one batch at most.
@@ -63,12 +63,13 @@ async def _send_unsent_alerts(
 async def _claim_messages(session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]) -> list[PushMessage]:
     """Claims only unsent alerts, so those that wait for offline devices do not crowd out new ones."""
     rows = await session.execute(
-        select_pending_alerts(now)
+        select_pending_events(now)
         .where(AlertEventRow.sent_at.is_(None), DeviceRow.push_token.is_not(None), *conditions)
         .limit(BATCH_SIZE)
         .with_for_update(of=AlertEventRow, key_share=True, skip_locked=True)
     )
-    return await asyncio.to_thread(lambda: [PushMessage(row.push_token, build_pushed_alert(row, now)) for row in rows])
+    events = map(PendingEvent._make, rows)
+    return await asyncio.to_thread(lambda: [PushMessage(event.push_token, event.build_alert(now)) for event in events])
 
 
 async def _attempt_send(runtime: Runtime, messages: Sequence[PushMessage]) -> Sequence[AttemptOutcome]:

@@ -1,6 +1,6 @@
 import asyncio
 from collections.abc import Set
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,32 +8,42 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rainsweep.alerts.events import IS_PENDING, AlertKey, expire_events, insert_events, load_alerted_keys
 from rainsweep.alerts.models import AlertEventRow
 from rainsweep.alerts.severe.recipients import load_nearby_recipients
-from rainsweep.alerts.severe.rule import can_notify, match_warnings
+from rainsweep.alerts.severe.rule import WarningDecision, can_notify, match_warnings
 from rainsweep.database.id_sets import select_ids
 from rainsweep.jobs.job import Job, JobResult
 from rainsweep.layers.warnings.feed import INGEST_WARNINGS
-from rainsweep.layers.warnings.service import load_active_warnings
+from rainsweep.layers.warnings.service import ActiveWarning, load_active_warnings
 from rainsweep.layers.warnings.zones import INGEST_ZONES
 from rainsweep.runtime import Runtime
 
 
 async def match_severe_alerts(runtime: Runtime, session: AsyncSession) -> JobResult:
-    """Every run matches all active warnings, so a device that moves into one is alerted."""
     now = runtime.get_time()
     active = await load_active_warnings(session, now)
     warnings = list(filter(can_notify, active.warnings)) if active else []
-    recipients = await load_nearby_recipients(session, warnings)
     # Once expired, the undelivered event of a warning that has been extended is renewed below.
     await expire_events(session, AlertEventRow.kind == "severe", AlertEventRow.expires_at <= now)
     alerted_keys = await load_alerted_keys(session, "severe", (warning.message.id for warning in warnings))
-    decision = await asyncio.to_thread(match_warnings, warnings, recipients, alerted_keys, now)
+
+    # A new warning goes to the sender at once. The others are matched again by the next run.
+    alerted_ids = {source_id for source_id, _ in alerted_keys}
+    new_warnings = [warning for warning in warnings if warning.message.id not in alerted_ids]
+    decision = await _match_nearby_devices(session, new_warnings, alerted_keys, now)
+    withdrawn_count = 0
+    if not decision.drafts:
+        decision = await _match_nearby_devices(session, warnings, alerted_keys, now)
+        withdrawn_count = await _withdraw_uncovered_events(session, decision.covered_keys)
+
     alert_count = await insert_events(session, decision.drafts, now)
-    counts = {
-        "warning_count": len(warnings),
-        "alert_count": alert_count,
-        "withdrawn_count": await _withdraw_uncovered_events(session, decision.covered_keys),
-    }
+    counts = {"warning_count": len(warnings), "alert_count": alert_count, "withdrawn_count": withdrawn_count}
     return JobResult(counts, has_new_data=alert_count > 0)
+
+
+async def _match_nearby_devices(
+    session: AsyncSession, warnings: list[ActiveWarning], alerted_keys: Set[AlertKey], now: datetime
+) -> WarningDecision:
+    recipients = await load_nearby_recipients(session, warnings) if warnings else []
+    return await asyncio.to_thread(match_warnings, warnings, recipients, alerted_keys, now)
 
 
 async def _withdraw_uncovered_events(session: AsyncSession, covered_keys: Set[AlertKey]) -> int:

@@ -53,7 +53,10 @@ class StandInStationSource:
             time = volume_time + cut.index * CUT_DURATION
             return await asyncio.to_thread(generate_sweep, self.scenario, site, time, cut.tilt, product)
 
-        return Volume(VolumeSummary(station_id, volume_time, site.lat, site.lon, CUTS), load_sweep)
+        return Volume(VolumeSummary(station_id, 1, volume_time, site.lat, site.lon, CUTS), load_sweep)
+
+    async def load_partial_volume(self, station_id: str, volume_number: int) -> Volume | None:
+        return None
 
     def _compute_newest_volume_time(self) -> datetime:
         start_time = self.scenario.start_time.replace(microsecond=0)

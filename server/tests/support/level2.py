@@ -74,7 +74,7 @@ def encode_record(messages, is_last=False):
 
 def build_volume_parts(cuts, start_time=START_TIME, scanned_count=None):
     """Return the header with the metadata record, then each radial record."""
-    parts = [b"AR2V0006.001" + struct.pack(">II", *encode_day_and_ms(start_time)) + b"KDMX"]
+    parts = [b"AR2V0006.999" + struct.pack(">II", *encode_day_and_ms(start_time)) + b"KDMX"]
     parts[0] += encode_record([encode_pattern(cuts)])
     scanned_cuts = cuts[:scanned_count]
     for cut_index, cut in enumerate(scanned_cuts):
@@ -104,7 +104,9 @@ class FakeBucket:
         upstream.set_handler(f"{BUCKET_URL}/", self._list_objects)
 
     def put_object(self, time, body, suffix="_V06"):
-        key = f"{time:%Y/%m/%d}/KDMX/KDMX{time:%Y%m%d_%H%M%S}{suffix}"
+        return self.put_key(f"{time:%Y/%m/%d}/KDMX/KDMX{time:%Y%m%d_%H%M%S}{suffix}", body)
+
+    def put_key(self, key, body):
         self._keys.append(key)
         self._upstream.set_response(f"{BUCKET_URL}/{key}", content=body)
         return f"{BUCKET_URL}/{key}"

@@ -1,19 +1,19 @@
-"""NEXRAD Level II volumes from an S3-style bucket."""
+"""NEXRAD Level II from a bucket of complete volumes and, optionally, a bucket of real-time chunks."""
 
 import re
 from datetime import UTC, datetime
 
-from defusedxml import ElementTree
-
 from rainsweep.api.errors import UnavailableError
 from rainsweep.runtime import Runtime
+from rainsweep.stations.bucket import Bucket
+from rainsweep.stations.chunks import open_chunked_volume
 from rainsweep.stations.level2.decoder_pool import DecoderPool
 from rainsweep.stations.volume import Volume
 
 KEY_SUFFIX = "_V06"
+KEY_TIME_FORMAT = "%Y%m%d_%H%M%S"
 # The end anchor excludes the `_V06_MDM` and `.tar` objects that are stored beside the volumes.
 VOLUME_KEY_PATTERN = re.compile(rf"(\d{{8}}_\d{{6}}){KEY_SUFFIX}$")
-MAX_VOLUME_BYTES = 64_000_000
 
 
 def build_key_prefix(station_id: str, time: datetime) -> str:
@@ -21,39 +21,33 @@ def build_key_prefix(station_id: str, time: datetime) -> str:
 
 
 def build_volume_key(station_id: str, time: datetime) -> str:
-    return f"{build_key_prefix(station_id, time)}{station_id}{time:%Y%m%d_%H%M%S}{KEY_SUFFIX}"
-
-
-def parse_volume_times(listing: bytes) -> list[datetime]:
-    try:
-        root = ElementTree.fromstring(listing)
-    except ElementTree.ParseError as error:
-        raise ValueError(f"listing is not XML: {error}") from error
-    if not root.tag.endswith("ListBucketResult"):
-        raise ValueError(f"listing must be a ListBucketResult, got <{root.tag}>")
-    matches = [VOLUME_KEY_PATTERN.search(key.text or "") for key in root.iterfind("{*}Contents/{*}Key")]
-    return [datetime.strptime(match[1], "%Y%m%d_%H%M%S").replace(tzinfo=UTC) for match in matches if match]
+    return f"{build_key_prefix(station_id, time)}{station_id}{time:{KEY_TIME_FORMAT}}{KEY_SUFFIX}"
 
 
 class NexradStationSource:
     def __init__(self, runtime: Runtime) -> None:
         self._runtime = runtime
+        self._settings = runtime.settings.stations
 
     async def list_volume_times(self, station_id: str, start_time: datetime, end_time: datetime) -> list[datetime]:
-        """The interval must be shorter than a day. A station has fewer keys a day than the 1,000 of one page."""
-        times = []
+        """The interval must be shorter than a day."""
+        keys = []
         for prefix in {build_key_prefix(station_id, start_time), build_key_prefix(station_id, end_time)}:
-            query = {"list-type": "2", "prefix": prefix, "start-after": build_volume_key(station_id, start_time)}
-            times += await self._runtime.upstream.fetch_parsed(self._build_url(""), parse_volume_times, query=query)
-        return sorted(times, reverse=True)
+            keys += await self._require_bucket().list_keys(prefix, build_volume_key(station_id, start_time))
+        matches = filter(None, map(VOLUME_KEY_PATTERN.search, sorted(keys, reverse=True)))
+        return [datetime.strptime(match[1], KEY_TIME_FORMAT).replace(tzinfo=UTC) for match in matches]
 
     async def load_volume(self, station_id: str, volume_time: datetime) -> Volume:
-        url = self._build_url(build_volume_key(station_id, volume_time))
-        response = await self._runtime.upstream.fetch_response(url, max_bytes=MAX_VOLUME_BYTES)
-        return await self._runtime.get_component(DecoderPool).open_volume(response.body)
+        body = await self._require_bucket().fetch_object(build_volume_key(station_id, volume_time))
+        return await self._runtime.get_component(DecoderPool).open_volume(body)
 
-    def _build_url(self, key: str) -> str:
-        bucket_url = self._runtime.settings.stations.bucket_url
-        if bucket_url is None:
+    async def load_partial_volume(self, station_id: str, volume_number: int) -> Volume | None:
+        if self._settings.chunk_bucket_url is None:
+            return None
+        bucket = Bucket(self._runtime.upstream, self._settings.chunk_bucket_url)
+        return await open_chunked_volume(bucket, self._runtime.get_component(DecoderPool), station_id, volume_number)
+
+    def _require_bucket(self) -> Bucket:
+        if self._settings.bucket_url is None:
             raise UnavailableError("stations_not_configured", "STATIONS__BUCKET_URL is not set.")
-        return f"{bucket_url.rstrip('/')}/{key}"
+        return Bucket(self._runtime.upstream, self._settings.bucket_url)

@@ -6,7 +6,8 @@ from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.api.errors import NotFoundError
 from rainsweep.api.schemas import Latitude, Longitude
 from rainsweep.premium.auth import PREMIUM_CACHE_HEADERS, get_premium_device
-from rainsweep.stations.cache import FRAME_ID_PATTERN, FrameKey, StationCache
+from rainsweep.stations.cache import StationCache
+from rainsweep.stations.frames import FRAME_ID_PATTERN, FrameKey
 from rainsweep.stations.georeferencing import read_gate
 from rainsweep.stations.scans import build_station_scan
 from rainsweep.stations.schemas import GateReading, Product, RadarSite, StationListing, StationScan

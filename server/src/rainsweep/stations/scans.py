@@ -1,22 +1,26 @@
 """Chooses the sweeps that make up a station's loop."""
 
 import asyncio
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime
 
 import structlog
 
 from rainsweep.api.errors import UnavailableError
 from rainsweep.runtime import Runtime
-from rainsweep.stations.cache import MAX_VOLUME_AGE, FrameKey, StationCache
+from rainsweep.stations.cache import MAX_VOLUME_AGE, StationCache
 from rainsweep.stations.color_scales import COLOR_STOPS_BY_PRODUCT
+from rainsweep.stations.frames import FrameKey, list_frame_keys
 from rainsweep.stations.schemas import Product, RadarSite, StationFrame, StationScan
-from rainsweep.stations.volume import Sweep, VolumeSummary
+from rainsweep.stations.volume import VolumeSummary
 from rainsweep.upstream.client import UpstreamError
 
 logger = structlog.get_logger()
 
 LISTING_MAX_AGE_SECONDS = 15
-MAX_UNUSABLE_VOLUME_COUNT = 2
+MAX_SKIPPED_VOLUME_COUNT = 2
+MAX_VOLUME_NUMBER = 999
 
 
 async def build_station_scan(
@@ -26,36 +30,45 @@ async def build_station_scan(
     volume_times = await _require_volume_times(runtime, site.id)
     newest_summary: VolumeSummary | None = None
     frames: list[StationFrame] = []
-    unusable_times: list[datetime] = []
+    skipped_times: list[datetime] = []
 
     for volume_time in volume_times:
-        if len(frames) == frame_count or len(unusable_times) > MAX_UNUSABLE_VOLUME_COUNT:
+        if len(frames) == frame_count or len(skipped_times) > MAX_SKIPPED_VOLUME_COUNT:
             break
-        volume_frames = []
-        try:
+        with _log_upstream_error(site.id):
             if summary := await cache.load_summary(site.id, volume_time):
                 # The scan pattern changes with the weather, so the requested tilt may be gone.
-                scanned_tilt = (newest_summary or summary).find_nearest_tilt(tilt)
-                # A low tilt is repeated within a volume in severe weather. Each repetition is a frame.
-                cuts = [cut for cut in reversed(summary.cuts) if cut.tilt == scanned_tilt and product in cut.products]
-                keys = [FrameKey(site.id, volume_time, cut.index, product) for cut in cuts]
-                volume_frames = await _load_frames(cache, keys[: frame_count - len(frames)])
-        except UpstreamError as error:
-            logger.warning("station_download_failed", station_id=site.id, error=str(error))
-        if volume_frames:
-            newest_summary = newest_summary or summary
-            frames += volume_frames
-        else:
-            unusable_times.append(volume_time)
-
+                keys = list_frame_keys(site.id, summary, product, (newest_summary or summary).find_nearest_tilt(tilt))
+                if volume_frames := await _load_frames(cache, keys[: frame_count - len(frames)]):
+                    newest_summary = newest_summary or summary
+                    frames += volume_frames
+                    continue
+        skipped_times.append(volume_time)
     if newest_summary is None:
         raise UnavailableError("station_unavailable", f"The newest volumes of {site.id} are truncated or unreachable.")
+
+    with _log_upstream_error(site.id):
+        next_number = newest_summary.volume_number % MAX_VOLUME_NUMBER + 1
+        summary = await cache.load_partial_summary(site.id, next_number, LISTING_MAX_AGE_SECONDS)
+        if summary and summary.start_time > newest_summary.start_time:
+            keys = list_frame_keys(site.id, summary, product, frames[0].tilt, next_number)
+            frames = [*await _load_frames(cache, keys[:frame_count]), *frames][:frame_count]
+
     return StationScan(
         station=newest_summary.describe_station(site),
         frames=frames[::-1],
         color_stops=COLOR_STOPS_BY_PRODUCT[product],
-        is_newest_volume_unusable=volume_times[0] in unusable_times,
+        is_newest_volume_unusable=volume_times[0] in skipped_times,
     )
+
+
+@contextmanager
+def _log_upstream_error(station_id: str) -> Iterator[None]:
+    """A failed download costs only its own frames."""
+    try:
+        yield
+    except UpstreamError as error:
+        logger.warning("station_download_failed", station_id=station_id, error=str(error))
 
 
 async def _require_volume_times(runtime: Runtime, station_id: str) -> list[datetime]:
@@ -72,16 +85,4 @@ async def _require_volume_times(runtime: Runtime, station_id: str) -> list[datet
 
 async def _load_frames(cache: StationCache, keys: list[FrameKey]) -> list[StationFrame]:
     sweeps = await asyncio.gather(*map(cache.load_sweep, keys))
-    return [_describe_frame(key, sweep) for key, sweep in zip(keys, sweeps, strict=True) if sweep]
-
-
-def _describe_frame(key: FrameKey, sweep: Sweep) -> StationFrame:
-    return StationFrame(
-        id=key.frame_id,
-        station_id=key.station_id,
-        time=sweep.time,
-        tilt=sweep.tilt,
-        product=sweep.product,
-        tile_url_template=f"/stations/{key.station_id}/frames/{key.frame_id}/tiles/{{z}}/{{x}}/{{y}}.png",
-        range_km=sweep.range_km,
-    )
+    return [key.describe_frame(sweep) for key, sweep in zip(keys, sweeps, strict=True) if sweep]

@@ -47,6 +47,8 @@ class Cut:
 @dataclass(frozen=True)
 class VolumeSummary:
     station_id: str
+    # Counts from 1 to 999, then wraps.
+    volume_number: int
     start_time: datetime
     lat: float
     lon: float

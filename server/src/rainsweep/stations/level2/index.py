@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from itertools import accumulate, pairwise
 
-from rainsweep.stations.level2.records import Level2Archive, read_level2_file
+from rainsweep.stations.level2.records import Level2Archive, Level2File, read_level2_file
 from rainsweep.stations.schemas import Product
 from rainsweep.stations.volume import Cut, VolumeSummary
 
@@ -29,23 +29,39 @@ class VolumeIndex:
 
 def index_volume(archive: Level2Archive) -> VolumeIndex:
     file = read_level2_file(archive.join_records([-1]))
-    if file.vcp is None or not file.vcp.get("cut_parameters"):
-        raise ValueError("volume has no scan pattern (message 5)")
     last_radial = file.radial_records[-1]["msg_header"]
+    # The radar skips the highest cuts of its pattern when they would find no echo.
+    pattern = _get_pattern(file)[: last_radial["elevation_number"]]
     # Py-ART names the radial status field `radial_spacing`.
     if last_radial.get("radial_spacing") != END_OF_VOLUME_STATUS:
         raise ValueError(f"volume is truncated: it ends in cut {last_radial['elevation_number']} without an end marker")
+    record_indices_by_cut = _predict_cut_records(pattern)
+    if sum(map(len, record_indices_by_cut.values())) != len(archive.radial_records):
+        record_indices_by_cut = _read_cut_records(archive)
+    return VolumeIndex(_summarize_volume(file, pattern), record_indices_by_cut)
 
-    # The radar skips the highest cuts of its pattern when they would find no echo.
-    pattern = file.vcp["cut_parameters"][: last_radial["elevation_number"]]
+
+def predict_volume_index(first_records: bytes) -> VolumeIndex:
+    """Return the cuts that the volume which starts with `first_records` is planned to have."""
+    file = read_level2_file(first_records)
+    pattern = _get_pattern(file)
+    return VolumeIndex(_summarize_volume(file, pattern), _predict_cut_records(pattern))
+
+
+def _get_pattern(file: Level2File) -> list[CutParameters]:
+    if file.vcp is None or not file.vcp.get("cut_parameters"):
+        raise ValueError("volume has no scan pattern (message 5)")
+    return list(file.vcp["cut_parameters"])
+
+
+def _summarize_volume(file: Level2File, pattern: list[CutParameters]) -> VolumeSummary:
     header = file.volume_header
     start_time = DAY_ZERO + timedelta(days=header["date"], seconds=header["time"] // 1000)
     lat, lon, _ = file.location()
-    summary = VolumeSummary(header["icao"].decode(), start_time, lat, lon, list_cuts(pattern))
-    return VolumeIndex(summary, _locate_cuts(archive, pattern))
+    return VolumeSummary(header["icao"].decode(), int(header["extension"]), start_time, lat, lon, _list_cuts(pattern))
 
 
-def list_cuts(pattern: list[CutParameters]) -> list[Cut]:
+def _list_cuts(pattern: list[CutParameters]) -> list[Cut]:
     """A low tilt is a split cut: a long-range surveillance cut, then a Doppler cut that is used for velocity only."""
     # Mountain sites scan below the horizon, which is coded as an angle near 360.
     tilts = [round((cut["elevation_angle"] * DEGREES_PER_ANGLE_CODE + 180) % 360 - 180, 1) for cut in pattern]
@@ -60,13 +76,14 @@ def list_cuts(pattern: list[CutParameters]) -> list[Cut]:
     return cuts
 
 
-def _locate_cuts(archive: Level2Archive, pattern: list[CutParameters]) -> dict[int, list[int]]:
+def _predict_cut_records(pattern: list[CutParameters]) -> dict[int, list[int]]:
     radial_counts = [720 if cut["super_resolution"] & HALF_DEGREE_AZIMUTH_FLAG else 360 for cut in pattern]
     boundaries = [0, *accumulate(count // RADIALS_PER_RECORD for count in radial_counts)]
-    if boundaries[-1] == len(archive.radial_records):
-        return {cut_index: list(range(*bounds)) for cut_index, bounds in enumerate(pairwise(boundaries))}
+    return {cut_index: list(range(*bounds)) for cut_index, bounds in enumerate(pairwise(boundaries))}
 
-    # The records are not all 120 radials long, so each must be read.
+
+def _read_cut_records(archive: Level2Archive) -> dict[int, list[int]]:
+    """Read every record, for a volume whose records do not all have 120 radials."""
     record_indices_by_cut = defaultdict(list)
     for record_index in range(len(archive.radial_records)):
         # A record with only status messages belongs to no cut.

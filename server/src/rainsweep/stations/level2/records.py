@@ -11,6 +11,9 @@ HEADER_BYTES = 24
 LENGTH_BYTES = 4
 SIGNATURE = b"AR2V"
 
+# Py-ART's NEXRADLevel2File, which has no type annotations.
+Level2File = Any
+
 
 @dataclass(frozen=True)
 class Level2Archive:
@@ -43,7 +46,7 @@ def split_records(body: bytes) -> Level2Archive:
     return Level2Archive(body[:HEADER_BYTES] + records[0], records[1:])
 
 
-def read_level2_file(body: bytes) -> Any:  # noqa: ANN401 (Py-ART has no type annotations.)
+def read_level2_file(body: bytes) -> Level2File:
     # The import takes seconds and 250 MB, and without this variable it prints a banner.
     os.environ.setdefault("PYART_QUIET", "1")
     from pyart.io.nexrad_level2 import NEXRADLevel2File

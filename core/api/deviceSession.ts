@@ -1,5 +1,6 @@
 import { Emitter } from '@/core/emitter';
 import { HAS_COMPLETED_ONBOARDING } from '@/core/preferences';
+import { createSerialQueue } from '@/core/serialQueue';
 import type { ValueStore } from '@/core/storage/valueStore';
 
 import type { DeviceCredentials } from './generated';
@@ -13,7 +14,8 @@ export interface CredentialStorage {
 /** The phone's anonymous identity on the server. It registers on first use. */
 export class DeviceSession {
   private readonly registrations = new Emitter<DeviceCredentials>();
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  // Concurrent requests would otherwise each register a device.
+  private readonly runExclusively = createSerialQueue();
 
   /** A new registration starts without places or preferences on the server, so listeners upload theirs. */
   readonly subscribeToRegistration = this.registrations.subscribe;
@@ -47,12 +49,5 @@ export class DeviceSession {
       await deleteData(await this.credentialStorage.readCredentials());
       await this.credentialStorage.deleteCredentials();
     });
-  }
-
-  // Concurrent requests would otherwise each register a device.
-  private runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation, operation);
-    this.lastOperation = result;
-    return result;
   }
 }

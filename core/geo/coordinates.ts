@@ -45,3 +45,8 @@ export function areBoundsOverlapping(first: Bounds, second: Bounds): boolean {
 export function isInsideBounds({ lat, lon }: Coordinates, bounds: Bounds): boolean {
   return areBoundsOverlapping([lon, lat, lon, lat], bounds);
 }
+
+export function formatCoordinates({ lat, lon }: Coordinates, decimalCount = 2): string {
+  const formatDegrees = (degrees: number): string => `${Math.abs(degrees).toFixed(decimalCount)}°`;
+  return `${formatDegrees(lat)}${lat < 0 ? 'S' : 'N'} ${formatDegrees(lon)}${lon < 0 ? 'W' : 'E'}`;
+}

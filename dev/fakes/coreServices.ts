@@ -1,4 +1,5 @@
 import { Emitter } from '@/core/emitter';
+import { NO_SAVED_PLACES } from '@/core/places/places';
 import { createCoreServices, type CoreServices, type SystemServices } from '@/core/services';
 
 import { FakeHttp } from './http';
@@ -21,7 +22,8 @@ function setDeviceHandlers(http: FakeHttp): void {
     const deviceId = `00000000-0000-4000-8000-${String(deviceCount).padStart(12, '0')}`;
     return { status: 201, data: { deviceId, token: `token-${deviceCount}` } };
   });
-  http.setHandler(/^(PUT|DELETE) \/devices\/me/, () => ({ status: 204 }));
+  http.setHandler(/^(PUT|DELETE) \/(devices\/me|places)/, () => ({ status: 204 }));
+  http.setHandler('GET /places', () => ({ data: NO_SAVED_PLACES }));
 }
 
 /** To simulate a restart, pass the storages of earlier services as `overrides`. */

@@ -13,6 +13,8 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
 Image.resolveAssetSource = () => ({ uri: 'file:///image.png', width: 1, height: 1, scale: 3 });
 
 const MAPLIBRE_MODULE_NAMES = [

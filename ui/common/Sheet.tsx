@@ -7,7 +7,7 @@ import {
 import { useIsFocused } from 'expo-router';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { createContext, useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook, GUTTER, RADIUS } from '@/theme';
@@ -69,6 +69,7 @@ export function Sheet({ isOpen, title, subtitle, onClose, children }: SheetProps
 
   const handleDismiss = (): void => {
     isPresented.current = false;
+    Keyboard.dismiss();
     if (isOpen) onClose();
   };
 

@@ -1,12 +1,86 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Notice } from '@/ui/common/Notice';
+import type { ChosenPlace } from '@/core/location/chosenPlace';
+import { findPlaceAt } from '@/core/places/places';
+import { useDeviceLocation } from '@/state/location/deviceLocation';
+import { useSelectedLocation } from '@/state/location/selectedLocation';
+import { usePlaces } from '@/state/places/usePlaces';
+import { Button } from '@/ui/common/Button';
+import { DividedList } from '@/ui/common/Card';
+import { RadioRow } from '@/ui/common/RadioRow';
 import { Sheet } from '@/ui/common/Sheet';
 
+import { LocationSearchField } from './LocationSearchField';
+import { LocationSearchResults } from './LocationSearchResults';
+import { PLACE_ICON_PROPS } from './placeIcon';
+
+const SUBTITLE_BY_STATUS = {
+  located: 'Follows you as you move',
+  locating: 'Finding your location…',
+  denied: 'Off. Tap to allow location.',
+  unavailable: 'Not found. Check that location is switched on.',
+};
+
+function LocationChoices({ onDone }: { onDone(): void }): ReactNode {
+  const { status, requestPermission } = useDeviceLocation();
+  const { location, selectPlace, selectDeviceLocation } = useSelectedLocation();
+  const { places } = usePlaces();
+  const [query, setQuery] = useState('');
+  const selectedPlace = location && !location.isDeviceLocation ? findPlaceAt(places, location) : undefined;
+
+  const choosePlace = (place: ChosenPlace): void => {
+    selectPlace(place);
+    onDone();
+  };
+
+  const chooseDeviceLocation = (): void => {
+    if (status === 'denied') void requestPermission();
+    selectDeviceLocation();
+    onDone();
+  };
+
+  return (
+    <>
+      <LocationSearchField label="Search" query={query} onChange={setQuery} />
+      {query.trim() ? (
+        <LocationSearchResults query={query} onSelect={choosePlace} />
+      ) : (
+        <>
+          <View role="radiogroup" aria-label="Location">
+            <DividedList>
+              <RadioRow
+                icon={NavigationArrowIcon}
+                title="Current location"
+                subtitle={SUBTITLE_BY_STATUS[status]}
+                isSelected={location?.isDeviceLocation ?? false}
+                onSelect={chooseDeviceLocation}
+              />
+              {places.map((place) => (
+                <RadioRow
+                  {...PLACE_ICON_PROPS}
+                  key={place.id}
+                  title={place.name}
+                  isSelected={place === selectedPlace}
+                  onSelect={() => choosePlace(place)}
+                />
+              ))}
+            </DividedList>
+          </View>
+          <Button label="Manage places" variant="secondary" onPress={() => router.push('/places')} />
+        </>
+      )}
+    </>
+  );
+}
+
+/** Moves the map and the forecast together. */
 export function LocationSwitcherSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }): ReactNode {
   return (
     <Sheet isOpen={isOpen} title="Choose location" onClose={onClose}>
-      <Notice message="Press and hold anywhere on the map to choose that spot." />
+      <LocationChoices onDone={onClose} />
     </Sheet>
   );
 }

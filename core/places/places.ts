@@ -1,0 +1,32 @@
+import type { Place, SavedPlaces } from '@/core/api/generated';
+import { zSavedPlaces } from '@/core/api/generated/zod.gen';
+import type { Coordinates } from '@/core/geo/coordinates';
+import type { StoredValue } from '@/core/storage/valueStore';
+
+export const MAX_PLACE_COUNT = 20;
+
+export const NO_SAVED_PLACES: SavedPlaces = { places: [], useSavedPlaceId: null };
+
+/** Null until the first edit, or until the server's copy has been read. */
+export const SAVED_PLACES: StoredValue<SavedPlaces | null> = {
+  key: 'savedPlaces',
+  version: 1,
+  schema: zSavedPlaces.nullable(),
+  defaultValue: null,
+};
+
+/** Undefined when alerts follow the phone's location. */
+export function findAlertPlace(savedPlaces: SavedPlaces | null): Place | undefined {
+  return savedPlaces?.places.find(({ id }) => id === savedPlaces.useSavedPlaceId);
+}
+
+export function findPlaceAt(places: Place[], { lat, lon }: Coordinates): Place | undefined {
+  return places.find((place) => place.lat === lat && place.lon === lon);
+}
+
+export function removePlace({ places, useSavedPlaceId }: SavedPlaces, placeId: string): SavedPlaces {
+  return {
+    places: places.filter(({ id }) => id !== placeId),
+    useSavedPlaceId: useSavedPlaceId === placeId ? null : useSavedPlaceId,
+  };
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Place, SavedPlaces } from '@/core/api/generated';
+import { findAlertPlace, NO_SAVED_PLACES, removePlace, SAVED_PLACES } from '@/core/places/places';
+import { useStoredValue } from '@/state/useStoredValue';
+
+export type NewPlace = Pick<Place, 'name' | 'lat' | 'lon'>;
+
+interface Places {
+  places: Place[];
+  addPlace(place: NewPlace): void;
+  renamePlace(placeId: string, name: string): void;
+  deletePlace(placeId: string): void;
+  setAlertPlaceId(placeId: string | null): void;
+}
+
+/** Edits are stored on the phone at once, also offline. `usePlacesSync` uploads them. */
+export function usePlaces(): Places {
+  const [savedPlaces, setSavedPlaces] = useStoredValue(SAVED_PLACES);
+  const applyEdit = (edit: (current: SavedPlaces) => Partial<SavedPlaces>): void =>
+    setSavedPlaces((stored) => ({ ...NO_SAVED_PLACES, ...stored, ...edit(stored ?? NO_SAVED_PLACES) }));
+
+  return {
+    places: (savedPlaces ?? NO_SAVED_PLACES).places,
+    addPlace: ({ name, lat, lon }) =>
+      applyEdit(({ places }) => ({
+        places: [...places, { id: randomUUID(), name, lat, lon, createdAt: new Date().toISOString() }],
+      })),
+    renamePlace: (placeId, name) =>
+      applyEdit(({ places }) => ({
+        places: places.map((place) => (place.id === placeId ? { ...place, name } : place)),
+      })),
+    deletePlace: (placeId) => applyEdit((current) => removePlace(current, placeId)),
+    setAlertPlaceId: (useSavedPlaceId) => applyEdit(() => ({ useSavedPlaceId })),
+  };
+}
+
+/** Undefined when alerts follow the phone's location. */
+export function useAlertPlace(): Place | undefined {
+  const [savedPlaces] = useStoredValue(SAVED_PLACES);
+  return findAlertPlace(savedPlaces);
+}

@@ -1,0 +1,64 @@
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Place } from '@/core/api/generated';
+import { formatCoordinates } from '@/core/geo/coordinates';
+import { useAlertPlace, usePlaces } from '@/state/places/usePlaces';
+import { useShowToast } from '@/state/toast';
+import { useTheme } from '@/theme';
+import { ConfirmSheet } from '@/ui/common/ConfirmSheet';
+import { IconButton } from '@/ui/common/IconButton';
+import { ListRow } from '@/ui/common/ListRow';
+
+import { PLACE_ICON_PROPS } from './placeIcon';
+import { RenamePlaceSheet } from './RenamePlaceSheet';
+
+export function SavedPlaceRow({ place }: { place: Place }): ReactNode {
+  const { isLargeText } = useTheme();
+  const { deletePlace } = usePlaces();
+  const isAlertPlace = useAlertPlace()?.id === place.id;
+  const showToast = useShowToast();
+  const [openSheet, setOpenSheet] = useState<'rename' | 'delete' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const confirmDeletion = (): void => {
+    deletePlace(place.id);
+    if (isAlertPlace) showToast('Alerts now follow your current location.');
+  };
+
+  return (
+    <>
+      <ListRow
+        {...PLACE_ICON_PROPS}
+        isIconFilled
+        title={place.name}
+        subtitle={formatCoordinates(place)}
+        trailing={
+          <View style={!isLargeText && styles.actionRow}>
+            <IconButton label={`Rename ${place.name}`} icon={PencilSimpleIcon} onPress={() => setOpenSheet('rename')} />
+            <IconButton label={`Delete ${place.name}`} icon={TrashIcon} onPress={() => setOpenSheet('delete')} />
+          </View>
+        }
+      />
+      <RenamePlaceSheet place={place} isOpen={openSheet === 'rename'} onClose={closeSheet} />
+      <ConfirmSheet
+        isOpen={openSheet === 'delete'}
+        title={`Delete ${place.name}?`}
+        message={
+          isAlertPlace
+            ? 'This is your alert location. Alerts will follow your current location instead.'
+            : 'You can add it again at any time.'
+        }
+        confirmLabel="Delete place"
+        onConfirm={confirmDeletion}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actionRow: { flexDirection: 'row', marginRight: -8 },
+});

@@ -1,5 +1,13 @@
-import type { Billing } from '@/core/premium/billing';
+import { StoreUnavailableError, type Billing } from '@/core/premium/billing';
 
+function rejectAsUnavailable(): Promise<never> {
+  return Promise.reject(new StoreUnavailableError('No store is configured'));
+}
+
+/** No store is connected, so nothing can be bought. docs/premium.md says how to connect one. */
 export const storeBilling: Billing = {
-  isPremium: () => Promise.reject(new Error('No store is configured')),
+  getOffer: rejectAsUnavailable,
+  buy: rejectAsUnavailable,
+  restore: rejectAsUnavailable,
+  isPremium: rejectAsUnavailable,
 };

@@ -1,5 +1,26 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HAS_ADS_CONSENT } from '@/core/preferences';
+import { useEntitlement } from '@/state/premium/useEntitlement';
+import { useServices } from '@/state/services';
+import { useStoredValue } from '@/state/useStoredValue';
+
+// Reserved before an ad has loaded, so that nothing moves when it appears.
+const BANNER_HEIGHT = 50;
 
 export function AdBanner(): ReactNode {
-  return null;
+  const { AdSlot } = useServices();
+  const [hasAdsConsent] = useStoredValue(HAS_ADS_CONSENT);
+  const { removesAds } = useEntitlement();
+  if (!hasAdsConsent || removesAds) return null;
+  return (
+    <View testID="ad-banner" style={styles.banner}>
+      <AdSlot />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  banner: { height: BANNER_HEIGHT, maxWidth: 320, pointerEvents: 'box-none' },
+});

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { CoreServices } from '@/core/services';
 import type { PremiumServices } from '@/state/premium/services';
 import { RADIUS } from '@/theme';
 import { AppText } from '@/ui/common/AppText';
 import { FloatingPanel } from '@/ui/common/FloatingPanel';
-import type { CoreServices } from '@/core/services';
 
 import { FakeBilling } from './billing';
 

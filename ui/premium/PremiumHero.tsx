@@ -47,7 +47,15 @@ export function PremiumHero({ hasIllustration }: { hasIllustration: boolean }): 
               <Path key={color} d={path} fill={color} />
             ))}
             {RING_RADII.map((radius) => (
-              <Circle key={radius} cx={72} cy={104} r={radius} fill="none" stroke={inverseAccent} strokeOpacity={0.14} />
+              <Circle
+                key={radius}
+                cx={72}
+                cy={104}
+                r={radius}
+                fill="none"
+                stroke={inverseAccent}
+                strokeOpacity={0.14}
+              />
             ))}
             <Circle cx={72} cy={104} r={5} fill={inverseAccent} />
           </Svg>

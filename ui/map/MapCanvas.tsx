@@ -19,6 +19,7 @@ const CLUSTER_ZOOM_STEP = 2;
 export interface MapGestureProps extends PropsWithChildren {
   /** False for a map inside a scrolling screen. */
   isInteractive?: boolean;
+  maxZoom?: number;
   onPress?(press: MapPress): void;
   onLongPress?(coordinates: Coordinates): void;
 }
@@ -35,6 +36,7 @@ export function MapCanvas({
   currentPosition,
   targetPosition,
   isInteractive = true,
+  maxZoom = MAX_ZOOM,
   onPositionChange,
   onPress,
   onLongPress,
@@ -101,7 +103,7 @@ export function MapCanvas({
         }}
         initialViewState={initialViewState}
         minZoom={MIN_ZOOM}
-        maxZoom={MAX_ZOOM}
+        maxZoom={maxZoom}
       />
       {children}
     </Map>

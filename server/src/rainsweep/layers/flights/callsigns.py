@@ -19,7 +19,7 @@ class Airline(BaseModel):
     name: str
 
 
-# Written by `npm run build:airlines`.
+# Written by `npm run generate:airlines`.
 AIRLINES = TypeAdapter(list[Airline]).validate_json((files("rainsweep.layers.flights") / "airlines.json").read_bytes())
 
 

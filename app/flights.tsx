@@ -1,0 +1,1 @@
+export { FlightSearchScreen as default } from '@/ui/flights/FlightSearchScreen';

@@ -11,13 +11,16 @@ class RadarSite(Coordinates):
     id: str
     name: str
     state: str
+    state_name: str
 
 
 class StationListing(RadarSite):
     status: Literal["online", "offline", "unknown"]
 
 
-class RadarStation(RadarSite):
+class RadarStation(Coordinates):
+    id: str
+    name: str
     tilts: list[float] = Field(description="The elevation angles of the newest volume in degrees, ascending.")
     last_scan_at: AwareDatetime = Field(description="The start of the newest volume.")
 

@@ -62,7 +62,6 @@ class VolumeSummary:
         return RadarStation(
             id=self.station_id,
             name=site.name if site else self.station_id,
-            state=site.state if site else "",
             lat=round(self.lat, 5),
             lon=round(self.lon, 5),
             tilts=sorted({cut.tilt for cut in self.cuts}),

@@ -86,7 +86,6 @@ def test_parse_feed_prints_one_station(tmp_path):
         {
             "id": "KDMX",
             "name": "Des Moines",
-            "state": "IA",
             "lat": 41.7311,
             "lon": -93.7229,
             "tilts": [0.5, 1.8, 19.5],

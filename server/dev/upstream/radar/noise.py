@@ -53,4 +53,4 @@ def _build_texture(noise: Noise, hours: float) -> Field:
 
 def saturate_dbz(dbz: NDArray[np.floating], knee_dbz: float, slope: float = 0.2) -> Field:
     """Flatten values above `knee_dbz`, which gives an echo a sharp edge without an extreme centre."""
-    return np.minimum(dbz, knee_dbz + slope * (dbz - knee_dbz))
+    return np.asarray(np.minimum(dbz, knee_dbz + slope * (dbz - knee_dbz)), np.float32)

@@ -1,0 +1,1 @@
+export { ProRadarScreen as default } from '@/ui/proRadar/ProRadarScreen';

@@ -1,0 +1,1 @@
+export { StationPickerScreen as default } from '@/ui/proRadar/ProRadarScreen';

@@ -1,0 +1,100 @@
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+
+import type { StationFrame } from '@/core/api/generated';
+import { convertToLonLat, roundCoordinates, type Coordinates } from '@/core/geo/coordinates';
+import { describeReading } from '@/core/stations/readingText';
+import { GATE_READING_SOURCE } from '@/core/stations/sources';
+import { useLocale } from '@/state/locale';
+import { useMapComponents } from '@/state/services';
+import { useSourceQuery } from '@/state/useSourceQuery';
+import { GUTTER } from '@/theme';
+import { AppText } from '@/ui/common/AppText';
+import { FloatingPanel } from '@/ui/common/FloatingPanel';
+import { IconButton } from '@/ui/common/IconButton';
+import { Sheet } from '@/ui/common/Sheet';
+import { Skeleton } from '@/ui/common/Skeleton';
+import { WARNINGS_LAYER } from '@/ui/layers/warnings/layer';
+import type { FeatureReference, MapPress } from '@/ui/map/mapPress';
+import { MAP_LEVELS } from '@/ui/map/style/levels';
+
+// About 10 m.
+const COORDINATE_DECIMAL_COUNT = 4;
+const FAILURE_TEXT = { title: "Couldn't read this spot", detail: 'Tap the map to try again.' };
+
+interface GateReadingPanelProps {
+  press: MapPress;
+  frame: StationFrame;
+  onClose(): void;
+}
+
+export function GateReadingPanel({ press, frame, onClose }: GateReadingPanelProps): ReactNode {
+  const locale = useLocale();
+  const { data: reading, errorCode } = useSourceQuery(GATE_READING_SOURCE, {
+    ...roundCoordinates(press.coordinates, COORDINATE_DECIMAL_COUNT),
+    stationId: frame.stationId,
+    frameId: frame.id,
+  });
+  const text = reading ? describeReading(reading, frame, locale) : errorCode && FAILURE_TEXT;
+  const warning = press.features.find(({ layerId }) => layerId === WARNINGS_LAYER.id);
+
+  return (
+    <FloatingPanel style={styles.panel}>
+      <View accessible aria-live="polite" style={styles.text}>
+        {text ? (
+          <>
+            <AppText variant="row">{text.title}</AppText>
+            <AppText variant="caption" color="secondaryText">
+              {text.detail}
+            </AppText>
+          </>
+        ) : (
+          <Skeleton width="70%" height={39} />
+        )}
+      </View>
+      {warning && <WarningButton warning={warning} />}
+      <IconButton label="Close reading" icon={XIcon} onPress={onClose} />
+    </FloatingPanel>
+  );
+}
+
+/** A tap on this map reads the radar, so the warning under the tap opens from here. */
+function WarningButton({ warning: { featureId, title, subtitle } }: { warning: FeatureReference }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton label={title} icon={WarningIcon} background="selection" onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} title={title} subtitle={subtitle} onClose={() => setIsOpen(false)}>
+        {WARNINGS_LAYER.FeatureDetail && <WARNINGS_LAYER.FeatureDetail featureId={featureId} />}
+      </Sheet>
+    </>
+  );
+}
+
+/** A white ring on a black one shows on every colour of the scales. */
+export const GateMarker = memo(function GateMarker({ coordinates }: { coordinates: Coordinates }): ReactNode {
+  const { GeoJSONSource, Layer } = useMapComponents();
+  return (
+    <GeoJSONSource id="gate-marker" data={{ type: 'Point', coordinates: convertToLonLat(coordinates) }}>
+      <Layer
+        id="gate-marker-casing"
+        type="circle"
+        beforeId={MAP_LEVELS.points}
+        paint={{ 'circle-radius': 8, 'circle-opacity': 0, 'circle-stroke-color': '#000000', 'circle-stroke-width': 5 }}
+      />
+      <Layer
+        id="gate-marker"
+        type="circle"
+        beforeId={MAP_LEVELS.markers}
+        paint={{ 'circle-radius': 9, 'circle-opacity': 0, 'circle-stroke-color': '#FFFFFF', 'circle-stroke-width': 3 }}
+      />
+    </GeoJSONSource>
+  );
+});
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 8 },
+  text: { flex: 1 },
+});

@@ -15,7 +15,11 @@ const VELOCITY_TICKS = { mph: [-90, -45, 0, 45, 90], kmh: [-140, -70, 0, 70, 140
 export function buildLegend(product: Product, stops: ColorStop[], units: Units): Legend {
   switch (product) {
     case 'reflectivity':
-      return { title: 'Base reflectivity, dBZ', stops, ticks: DBZ_TICKS.map((value) => ({ value, label: `${value}` })) };
+      return {
+        title: 'Base reflectivity, dBZ',
+        stops,
+        ticks: DBZ_TICKS.map((value) => ({ value, label: `${value}` })),
+      };
     case 'velocity':
       return {
         title: `Base velocity, ${getSpeedUnitLabel(units)}`,

@@ -1,7 +1,7 @@
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 
 import type { StationFrame } from '@/core/api/generated';
 import { convertToLonLat, roundCoordinates, type Coordinates } from '@/core/geo/coordinates';

@@ -1,15 +1,18 @@
 import { memo, type ReactNode } from 'react';
 
+import { MAP_FONTS } from '@/core/basemap';
 import type { Coordinates } from '@/core/geo/coordinates';
 import { buildRangeRings } from '@/core/stations/rangeRings';
 import { useLocale } from '@/state/locale';
 import { useMapComponents } from '@/state/services';
 import { useTheme } from '@/theme';
-import { MAP_FONTS } from '@/core/basemap';
 import { MAP_LEVELS } from '@/ui/map/style/levels';
 import { MAP_PALETTES } from '@/ui/map/style/palettes';
 
-export const RangeRings = memo(function RangeRings({ rangeKm, ...center }: Coordinates & { rangeKm: number }): ReactNode {
+export const RangeRings = memo(function RangeRings({
+  rangeKm,
+  ...center
+}: Coordinates & { rangeKm: number }): ReactNode {
   const { GeoJSONSource, Layer } = useMapComponents();
   const { minorPlace: color, halo } = MAP_PALETTES[useTheme().scheme];
   return (
@@ -28,7 +31,7 @@ export const RangeRings = memo(function RangeRings({ rangeKm, ...center }: Coord
           'symbol-placement': 'line',
           'symbol-spacing': 320,
           'text-field': ['get', 'label'],
-          'text-font': MAP_FONTS.regular,
+          'text-font': MAP_FONTS.medium,
           'text-size': 11,
         }}
         paint={{ 'text-color': color, 'text-halo-color': halo, 'text-halo-width': 1.4 }}

@@ -39,7 +39,9 @@ export function ScanPanel({ loop }: { loop: StationLoop }): ReactNode {
         <View style={styles.row}>
           <PlayButton isPlaying={loop.isPlaying} onChange={loop.setIsPlaying} />
           <ScanTime loop={loop} />
-          {station && station.id === site?.id && <TiltControl tilts={station.tilts} tilt={tilt} onChange={selectTilt} />}
+          {station && station.id === site?.id && (
+            <TiltControl tilts={station.tilts} tilt={tilt} onChange={selectTilt} />
+          )}
         </View>
         {frames.length > 1 && <ScanSlider loop={loop} />}
         <ScanLegend product={product} colorStops={scan.data?.colorStops} />

@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
 
 import type { StationListing } from '@/core/api/generated';
+import { MAP_FONTS } from '@/core/basemap';
 import { convertToLonLat } from '@/core/geo/coordinates';
 import { useMapComponents } from '@/state/services';
 import { useTheme } from '@/theme';
 import type { FeatureReference } from '@/ui/map/mapPress';
-import { MAP_FONTS } from '@/core/basemap';
 import { MAP_LEVELS } from '@/ui/map/style/levels';
 
 export const STATION_FEATURE_LAYER_ID = 'stations';
@@ -50,7 +50,7 @@ export const StationMarkers = memo(function StationMarkers({ stations, selectedI
         minzoom={4}
         layout={{
           'text-field': ['get', 'label'],
-          'text-font': MAP_FONTS.bold,
+          'text-font': MAP_FONTS.semiBold,
           'text-size': 11,
           'text-anchor': 'top',
           'text-offset': [0, 0.7],

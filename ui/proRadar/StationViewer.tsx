@@ -79,9 +79,7 @@ export function StationViewer({ site }: { site: RadarSite }): ReactNode {
               <IconButton label="Center on station" icon={CrosshairIcon} onPress={centerOnStation} />
             </FloatingPanel>
           </View>
-          {press && frame && (
-            <GateReadingPanel press={press} frame={frame} onClose={() => setPress(null)} />
-          )}
+          {press && frame && <GateReadingPanel press={press} frame={frame} onClose={() => setPress(null)} />}
           <ScanPanel loop={loop} />
         </View>
       </FontScaleLimit>

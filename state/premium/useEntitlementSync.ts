@@ -1,9 +1,20 @@
-import { syncEntitlement } from '@/core/premium/entitlement';
-import { useServices } from '@/state/services';
-import { useDeviceUpload } from '@/state/useDeviceSync';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-/** Checks the entitlement on launch, on return to the foreground and after a new registration. */
+import { syncEntitlement } from '@/core/premium/entitlement';
+import { MINUTE_MS } from '@/core/time';
+import { useServices } from '@/state/services';
+
+/**
+ * Checks the entitlement on launch, on return to the foreground and after a new registration.
+ * It stays out of the upload queue, where a slow store would delay the location fix that alerts need.
+ */
 export function useEntitlementSync(): void {
   const services = useServices();
-  useDeviceUpload('entitlement', true, () => syncEntitlement(services));
+  const { refetch } = useQuery({
+    queryKey: ['entitlementSync'],
+    queryFn: () => syncEntitlement(services).then(() => null),
+    refetchInterval: ({ state }) => (state.error ? MINUTE_MS : false),
+  });
+  useEffect(() => services.session.subscribeToRegistration(() => void refetch()), [services, refetch]);
 }

@@ -1,57 +1,125 @@
-"""Rain rate and probability at points of one radar region."""
+"""Rain rate and probability at points of one radar region, and its future frames."""
 
 from dataclasses import dataclass
 
 import cv2
 import numpy as np
-from numpy.typing import ArrayLike
+from numpy.typing import ArrayLike, NDArray
 
-from rainsweep.nowcast.reflectivity import NO_ECHO_DBZ, RAIN_MM_PER_HR, FloatArray, convert_dbz_to_rate
+from rainsweep.nowcast.features import FeatureImages, build_feature_images
+from rainsweep.nowcast.grids import build_interpolation_weights, build_positions, sample_image
+from rainsweep.nowcast.motion import MOTION_LEVEL, estimate_motion_field, trace_displacements
+from rainsweep.nowcast.network import MODEL_LEAD_MINUTES, Network, convert_logits_to_probability, load_network
+from rainsweep.nowcast.rates import compute_rates, estimate_cutoffs
+from rainsweep.nowcast.reflectivity import RAIN_MM_PER_HR, FloatArray, convert_dbz_to_rate
+from rainsweep.nowcast.sequence import CEILING_DBZ, FLOOR_DBZ, convert_pixels_to_positions, prepare_sequence
+from rainsweep.nowcast.trajectories import MAX_POINT_COUNT, sample_trajectories
 
 MAX_LEAD_MINUTES = 90
+# The distance that rain at 80 km/h travels in MAX_LEAD_MINUTES.
 REGION_MARGIN_KM = 120
+# Lead 0 is the observation. Leads between two knots are interpolated.
+KNOT_MINUTES = np.insert(MODEL_LEAD_MINUTES, 0, 0)
 
 
 @dataclass(frozen=True)
 class RegionNowcast:
-    newest_dbz: FloatArray
-    velocity_xy: FloatArray
-    smoothed_fields: FloatArray
+    """What is computed once per region and radar frame. It is never modified, so threads can share it."""
 
-    def forecast_points(self, points_yx: ArrayLike, lead_minutes: ArrayLike) -> tuple[FloatArray, FloatArray]:
-        """Return (mm_per_hr, probability), both [N, len(lead_minutes)] and NaN without coverage."""
-        points_xy = np.asarray(points_yx, dtype=np.float32)[:, np.newaxis, ::-1]
-        leads = np.asarray(lead_minutes, dtype=np.float32)[:, np.newaxis]
-        samples = _sample_field(self.smoothed_fields, points_xy - leads * _sample_field(self.velocity_xy, points_xy))
-        samples[np.isnan(_sample_field(self.newest_dbz, points_xy))[:, 0]] = np.nan
-        return samples[..., 0], samples[..., 1].clip(0, 1) * (1 - leads[:, 0] / 400)
+    newest_dbz: FloatArray
+    cells_per_pixel_xy: FloatArray
+    images: FeatureImages
+    displacements: FloatArray
+    network: Network
+    cutoffs: FloatArray
+
+    def forecast_points(
+        self, points_yx: ArrayLike, lead_minutes: ArrayLike, *, mask_unknown: bool = True
+    ) -> tuple[FloatArray, FloatArray]:
+        """Return (mm_per_hr, probability of at least RAIN_MM_PER_HR), both [N, len(lead_minutes)].
+
+        With `mask_unknown`, both are NaN for a point without coverage, and at leads that would be dry but whose
+        upstream position has no coverage. Otherwise these values are estimated from the covered surroundings.
+        """
+        points = self._validate_points(points_yx)
+        weights = _build_lead_weights(lead_minutes)
+        rate, probability = (np.empty((len(points), weights.shape[1]), dtype=np.float32) for _ in range(2))
+        for start in range(0, len(points), MAX_POINT_COUNT):
+            batch = slice(start, start + MAX_POINT_COUNT)
+            knot_rate, knot_probability, is_unknown = self._forecast_knots(points[batch], len(weights))
+            np.matmul(knot_rate.T, weights, out=rate[batch])
+            np.clip(knot_probability.T @ weights, 0, 1, out=probability[batch])
+            if mask_unknown:
+                is_masked = is_unknown.T.astype(np.float32) @ weights > 0
+                rate[batch][is_masked] = probability[batch][is_masked] = np.nan
+        return rate, probability
 
     def extrapolate_frame(self, lead_minutes: float) -> FloatArray:
-        """Return the dBZ image [H, W] at `lead_minutes`."""
-        grid_xy = np.indices(self.newest_dbz.shape, dtype=np.float32)[::-1].transpose(1, 2, 0)
-        return _sample_field(self.newest_dbz, grid_xy - lead_minutes * self.velocity_xy)
+        """Return the newest frame [H, W] moved along the motion, in dBZ. NaN where the source has no coverage."""
+        weights = _build_lead_weights([lead_minutes])[1:, 0]
+        displacement = np.tensordot(weights, self.displacements[: len(weights)], axes=1)[..., :2]
+        pixels_xy = build_positions(self.newest_dbz.shape)
+        positions_xy = convert_pixels_to_positions(pixels_xy, self.cells_per_pixel_xy)
+        sources_xy = pixels_xy + sample_image(displacement / self.cells_per_pixel_xy, positions_xy, MOTION_LEVEL)
+        return np.asarray(cv2.remap(self.newest_dbz, sources_xy, None, cv2.INTER_NEAREST, borderValue=(np.nan,)))
+
+    def _forecast_knots(
+        self, points_yx: FloatArray, knot_count: int
+    ) -> tuple[FloatArray, FloatArray, NDArray[np.bool_]]:
+        """Return (mm_per_hr, probability, is_unknown), each [knot_count, N]."""
+        positions_xy = convert_pixels_to_positions(points_yx[:, ::-1], self.cells_per_pixel_xy)
+        leads = KNOT_MINUTES[1:knot_count]
+        samples = sample_trajectories(self.images, self.displacements[: len(leads)], leads, positions_xy)
+        rows, columns = np.minimum(np.rint(points_yx).astype(np.intp), np.subtract(self.newest_dbz.shape, 1)).T
+        observed_dbz = self.newest_dbz[rows, columns]
+        rate, probability = np.zeros((2, knot_count, len(points_yx)), dtype=np.float32)
+        rate[0] = np.where(observed_dbz > FLOOR_DBZ, convert_dbz_to_rate(np.minimum(observed_dbz, CEILING_DBZ)), 0)
+        probability[0] = rate[0] >= RAIN_MM_PER_HR
+        if len(samples.features):
+            logits = self.network.compute_logits(samples.features, samples.lead_indices)
+            rate[1:][samples.is_near_echo] = compute_rates(logits, samples, self.cutoffs)
+            probability[1:][samples.is_near_echo] = convert_logits_to_probability(logits[0])
+        is_unknown = np.tile(np.isnan(observed_dbz), (knot_count, 1))
+        is_unknown[1:] |= ~samples.is_covered & (rate[1:] < RAIN_MM_PER_HR)
+        return rate, probability, is_unknown
+
+    def _validate_points(self, points_yx: ArrayLike) -> FloatArray:
+        points = np.ascontiguousarray(points_yx, dtype=np.float32)
+        if points.ndim != 2 or points.shape[1] != 2:
+            raise ValueError(f"points_yx must have shape [N, 2], got {points.shape}")
+        if not ((points >= -0.5) & (points <= self.newest_dbz.shape)).all():
+            raise ValueError(f"points_yx must be inside the frame of shape {self.newest_dbz.shape}")
+        return points
 
 
-def build_region_nowcast(frames_dbz: ArrayLike, frame_minutes: ArrayLike, km_per_pixel: float) -> RegionNowcast:
-    frames = np.asarray(frames_dbz, dtype=np.float32)
-    previous, newest = (np.nan_to_num(frames[-2:], nan=NO_ECHO_DBZ).clip(5, 55) * 5 - 25).astype(np.uint8)
-    flow = cv2.DISOpticalFlow.create(cv2.DISOPTICAL_FLOW_PRESET_ULTRAFAST).calc(newest, previous, np.empty(0))
-    echo_flow = flow[newest > 0]
-    mean_velocity = -echo_flow.sum(axis=0) / max(len(echo_flow), 1) / np.diff(np.asarray(frame_minutes))[-1]
-    rate = convert_dbz_to_rate(frames[-1])
-    fields = cv2.GaussianBlur(np.dstack([rate, rate >= RAIN_MM_PER_HR]), (0, 0), 2 / km_per_pixel)
-    return RegionNowcast(frames[-1], np.full(flow.shape, mean_velocity, np.float32), np.asarray(fields, np.float32))
+def build_region_nowcast(
+    frames_dbz: ArrayLike, frame_minutes: ArrayLike, km_per_pixel: float, network: Network | None = None
+) -> RegionNowcast:
+    """`frames_dbz` is [2 to 4, H, W], oldest first, with NO_ECHO_DBZ for no echo and NaN for no coverage.
+
+    `frame_minutes` are relative to the newest frame and may be uneven. `network` defaults to the packaged one.
+    """
+    network = network or load_network()
+    sequence = prepare_sequence(frames_dbz, frame_minutes, km_per_pixel)
+    motion = estimate_motion_field(sequence.frames)
+    images = build_feature_images(sequence, motion)
+    displacements = trace_displacements(motion, MODEL_LEAD_MINUTES)
+    cutoffs = estimate_cutoffs(images, displacements, network)
+    return RegionNowcast(sequence.newest_dbz, sequence.cells_per_pixel_xy, images, displacements, network, cutoffs)
 
 
-def compute_point_forecasts(frames_dbz: ArrayLike, points_yx: ArrayLike) -> tuple[FloatArray, FloatArray]:
-    """Forecast minutes 1 to 60 from four frames of 1 km pixels, 10 minutes apart."""
-    rate, probability = build_region_nowcast(frames_dbz, (-30, -20, -10, 0), 1).forecast_points(points_yx, range(1, 61))
-    return np.nan_to_num(rate), np.nan_to_num(probability)
+def compute_point_forecasts(
+    frames_dbz: ArrayLike, points_yx: ArrayLike, network: Network | None = None
+) -> tuple[FloatArray, FloatArray]:
+    """The scorer's interface: finite forecasts for minutes 1 to 60, from four 1 km frames 10 minutes apart."""
+    nowcast = build_region_nowcast(frames_dbz, (-30, -20, -10, 0), 1, network)
+    return nowcast.forecast_points(points_yx, np.arange(1, 61), mask_unknown=False)
 
 
-def _sample_field(field: FloatArray, positions_xy: FloatArray) -> FloatArray:
-    columns, rows = np.moveaxis(np.rint(np.nan_to_num(positions_xy, nan=-1)).astype(np.intp), -1, 0)
-    height, width = field.shape[:2]
-    samples: FloatArray = field[rows.clip(0, height - 1), columns.clip(0, width - 1)]
-    samples[(rows < 0) | (rows >= height) | (columns < 0) | (columns >= width)] = np.nan
-    return samples
+def _build_lead_weights(lead_minutes: ArrayLike) -> FloatArray:
+    """Return interpolation weights [knot, lead], without the knots that follow the last one needed."""
+    leads = np.asarray(lead_minutes, dtype=np.float32)
+    if leads.ndim != 1 or not ((leads >= 0) & (leads <= MAX_LEAD_MINUTES)).all():
+        raise ValueError(f"lead_minutes must be a sequence of values from 0 to {MAX_LEAD_MINUTES}, got {leads}")
+    knot_count = np.searchsorted(KNOT_MINUTES, leads.max(initial=1)) + 1
+    return build_interpolation_weights(KNOT_MINUTES[:knot_count], leads)

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { useLayerStatus } from '@/ui/layers/common/useLayerStatus';
+
+import { useAnalysisTimeQuery } from './source';
+
+export function FrontsStatus(): ReactNode {
+  return useLayerStatus(useAnalysisTimeQuery(), () => 'North America');
+}

@@ -99,7 +99,7 @@ async def test_minutes_from_beyond_coverage_are_null(client, runtime):
     store_radar_frames(runtime, *TOPEKA, compute_dbz)
 
     last_minute = (await request_forecast(client)).json()["minutes"][-1]
-    assert last_minute["mmPerHr"] is None
+    assert (last_minute["mmPerHr"], last_minute["probability"]) == (None, None)
 
 
 @pytest.mark.parametrize("location", [TOPEKA, (90, 0), (-90, 180)])

@@ -9,8 +9,8 @@ export interface Legend {
   ticks: { value: number; label: string }[];
 }
 
-const DBZ_TICKS = [0, 10, 20, 30, 40, 50, 60, 70];
-const VELOCITY_TICKS = { mph: [-90, -45, 0, 45, 90], kmh: [-140, -70, 0, 70, 140] };
+const DBZ_TICKS = [0, 10, 20, 30, 40, 50, 60];
+const VELOCITY_TICKS = { mph: [-100, -50, 0, 50, 100], kmh: [-160, -80, 0, 80, 160] };
 
 export function buildLegend(product: Product, stops: ColorStop[], units: Units): Legend {
   switch (product) {
@@ -22,11 +22,11 @@ export function buildLegend(product: Product, stops: ColorStop[], units: Units):
       };
     case 'velocity':
       return {
-        title: `Base velocity, ${getSpeedUnitLabel(units)}`,
+        title: `Base velocity, ${getSpeedUnitLabel(units)} (+ away)`,
         stops,
         ticks: VELOCITY_TICKS[units.speedUnit].map((speed) => ({
           value: speed / convertSpeed(KMH_PER_METRE_PER_SECOND, units),
-          label: speed === 0 ? '0' : `${Math.abs(speed)} ${speed < 0 ? 'in' : 'out'}`,
+          label: speed === 0 ? '0' : `${speed < 0 ? '−' : '+'}${Math.abs(speed)}`,
         })),
       };
     case 'correlation':

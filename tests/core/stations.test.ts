@@ -63,8 +63,8 @@ describe('describeReading', () => {
 });
 
 it.each([
-  [US_UNITS, '90 in', -40.2],
-  [METRIC_UNITS, '140 in', -38.9],
+  [US_UNITS, '−100', -44.7],
+  [METRIC_UNITS, '−160', -44.4],
 ])("places the velocity legend's ticks at their value in m/s", (units, label, value) => {
   expect(buildLegend('velocity', [], units).ticks[0]).toEqual({ label, value: expect.closeTo(value, 1) });
 });

@@ -35,7 +35,7 @@ export function PremiumHero({ hasIllustration }: { hasIllustration: boolean }): 
     <GradientView gradient="navy" style={[styles.card, hasIllustration && styles.illustratedCard]}>
       {hasIllustration && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Svg width="100%" height={280} viewBox="0 0 358 280" preserveAspectRatio="xMidYMin slice">
+          <Svg width="100%" height={300} viewBox="0 0 358 270" preserveAspectRatio="xMidYMin slice">
             <Defs>
               <LinearGradient id="beam" x1="0.6" y1="1" x2="0.4" y2="0.3">
                 <Stop offset={0} stopColor={inverseAccent} stopOpacity={0.3} />
@@ -74,5 +74,5 @@ export function PremiumHero({ hasIllustration }: { hasIllustration: boolean }): 
 
 const styles = StyleSheet.create({
   card: { gap: 3, padding: GUTTER + 2, borderRadius: RADIUS.card, overflow: 'hidden' },
-  illustratedCard: { paddingTop: 172 },
+  illustratedCard: { paddingTop: 200 },
 });

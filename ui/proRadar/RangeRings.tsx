@@ -21,7 +21,7 @@ export const RangeRings = memo(function RangeRings({
         id="range-rings"
         type="line"
         beforeId={MAP_LEVELS.lines}
-        paint={{ 'line-color': color, 'line-opacity': 0.45, 'line-width': ['case', ['get', 'isLimit'], 2, 0.8] }}
+        paint={{ 'line-color': color, 'line-opacity': 0.6, 'line-width': ['case', ['get', 'isLimit'], 2, 1] }}
       />
       <Layer
         id="range-ring-labels"

@@ -74,7 +74,9 @@ export function StationViewer({ site }: { site: RadarSite }): ReactNode {
           <ScanNotice loop={loop} />
           <WARNINGS_LAYER.Notices />
           <View style={styles.mapFooter}>
-            <MapAttribution />
+            <View>
+<MapAttribution />
+</View>
             <FloatingPanel>
               <IconButton label="Center on station" icon={CrosshairIcon} onPress={centerOnStation} />
             </FloatingPanel>

@@ -2,6 +2,7 @@ import { createContext, useMemo, useSyncExternalStore, type PropsWithChildren, t
 
 import type { Viewport } from '@/core/geo/viewport';
 import { selectCachedLoop, type CachedFrame, type CachedLoop } from '@/core/radar/cachedFrames';
+import type { ForecastFrame } from '@/core/radar/forecastFrames';
 import type { TileCache } from '@/core/radar/tileCache';
 import { buildTimelineSteps, selectLoopFrames, type TimelineStep } from '@/core/radar/timeline';
 import { SECOND_MS } from '@/core/time';
@@ -13,6 +14,7 @@ import { useLayerPrefs } from '@/state/useLayerPrefs';
 import { useRequiredContext } from '@/state/useRequiredContext';
 import { useSustainedFlag } from '@/state/useSustainedFlag';
 
+import { useForecastFrames } from './useForecastFrames';
 import { useLoopDownload } from './useLoopDownload';
 import { usePreloadedFrames, type PreloadedFrames } from './usePreloadedFrames';
 
@@ -20,12 +22,13 @@ const SLOW_PROVIDER_DELAY_MS = 4 * SECOND_MS;
 
 export interface RadarLoop {
   steps: TimelineStep[];
-  mountedFrames: CachedFrame[];
+  mountedFrames: (CachedFrame | ForecastFrame)[];
   coverageMask: PreloadedFrames<CachedFrame>;
   latestTime: number | undefined;
   isViewCovered: boolean;
   /** Offline, or the provider is slow or refusing: newer frames may exist than those shown. */
   isInterrupted: boolean;
+  forecastErrorCode: string | undefined;
   retryDownload(): void;
 }
 
@@ -41,7 +44,7 @@ function useCachedLoop(cache: TileCache, viewport: Viewport | null): CachedLoop 
 
 export function RadarLoopProvider({ isEnabled, children }: PropsWithChildren<{ isEnabled: boolean }>): ReactNode {
   const { frameCache, coverageCache } = useServices().radar;
-  const [{ loopMinutes }] = useLayerPrefs();
+  const [{ loopMinutes, isNextHourVisible }] = useLayerPrefs();
   const isActive = useIsScreenActive() && isEnabled;
   const isOnline = useIsOnline();
   const viewport = useMapViewport();
@@ -54,18 +57,38 @@ export function RadarLoopProvider({ isEnabled, children }: PropsWithChildren<{ i
     isActive,
   );
   const { frames, isViewCovered } = useCachedLoop(frameCache, viewport);
-  const { readyFrames, mountedFrames } = usePreloadedFrames(selectLoopFrames(frames, loopMinutes));
+  const { frames: forecastFrames, errorCode: forecastErrorCode } = useForecastFrames(isEnabled && isNextHourVisible);
+  const { readyFrames, mountedFrames } = usePreloadedFrames([
+    ...selectLoopFrames(frames, loopMinutes),
+    ...forecastFrames,
+  ]);
   const coverageMask = usePreloadedFrames(useCachedLoop(coverageCache, viewport).frames.slice(-1));
-  const steps = useMemo(() => buildTimelineSteps(readyFrames, []), [readyFrames]);
+  const steps = useMemo(
+    () =>
+      buildTimelineSteps(
+        readyFrames.filter((frame) => 'tileZoom' in frame),
+        readyFrames.filter((frame) => 'imageUri' in frame),
+      ),
+    [readyFrames],
+  );
 
   const isBehind = !isViewCovered || (frames.at(-1)?.time ?? 0) < (newestFrameTime ?? Infinity);
   const isSlow = useSustainedFlag(isActive && isBehind, SLOW_PROVIDER_DELAY_MS);
   const isInterrupted = !isOnline || isIndexUnreachable || isSlow || (hasAttemptEnded && !isViewCovered);
-  const latestTime = readyFrames.at(-1)?.time;
+  const latestTime = steps.find(({ kind }) => kind === 'latest')?.time;
 
   const loop = useMemo(
-    () => ({ steps, mountedFrames, coverageMask, latestTime, isViewCovered, isInterrupted, retryDownload }),
-    [steps, mountedFrames, coverageMask, latestTime, isViewCovered, isInterrupted, retryDownload],
+    () => ({
+      steps,
+      mountedFrames,
+      coverageMask,
+      latestTime,
+      isViewCovered,
+      isInterrupted,
+      forecastErrorCode,
+      retryDownload,
+    }),
+    [steps, mountedFrames, coverageMask, latestTime, isViewCovered, isInterrupted, forecastErrorCode, retryDownload],
   );
   return <RadarLoopContext value={loop}>{children}</RadarLoopContext>;
 }

@@ -31,11 +31,7 @@ export function PlaybackPanel(): ReactNode {
           <AppText variant="value" numberOfLines={1}>
             {title}
           </AppText>
-          <AppText
-            variant={isForecast ? 'strongCaption' : 'caption'}
-            color={isForecast ? 'forecast' : 'secondaryText'}
-            numberOfLines={1}
-          >
+          <AppText variant={isForecast ? 'strongCaption' : 'caption'} color={isForecast ? 'forecast' : 'secondaryText'}>
             {subtitle}
           </AppText>
         </View>

@@ -10,6 +10,7 @@ import { MAP_LEVELS } from '@/ui/map/style/levels';
 
 import { CachedTileSource } from './CachedTileSource';
 import { CoverageMask } from './CoverageMask';
+import { ForecastAreaMask, ForecastFrameLayer } from './ForecastFrameLayer';
 import { buildFramePaint } from './framePaint';
 
 const ObservedFrameLayer = memo(function ObservedFrameLayer({
@@ -36,12 +37,19 @@ const ObservedFrameLayer = memo(function ObservedFrameLayer({
 export function RadarFrameLayers({ opacity }: MapContentProps): ReactNode {
   const { mountedFrames } = useRadarLoop();
   const { step } = useRadarPlayback();
+  const forecastBounds = mountedFrames.find((frame) => 'imageUri' in frame)?.bounds;
   return (
     <>
       <CoverageMask />
-      {mountedFrames.map((frame) => (
-        <ObservedFrameLayer key={frame.id} frame={frame} opacity={computeFrameOpacity(step, frame, opacity)} />
-      ))}
+      {mountedFrames.map((frame) => {
+        const frameOpacity = computeFrameOpacity(step, frame, opacity);
+        return 'imageUri' in frame ? (
+          <ForecastFrameLayer key={frame.id} frame={frame} opacity={frameOpacity} />
+        ) : (
+          <ObservedFrameLayer key={frame.id} frame={frame} opacity={frameOpacity} />
+        );
+      })}
+      {forecastBounds && <ForecastAreaMask bounds={forecastBounds} isVisible={step?.kind === 'forecast'} />}
     </>
   );
 }

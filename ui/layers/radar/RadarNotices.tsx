@@ -5,9 +5,22 @@ import type { ReactNode } from 'react';
 import { isRadarDelayed } from '@/core/radar/timeline';
 import { formatTimestamp } from '@/core/time';
 import { useLocale } from '@/state/locale';
+import { useSelectedLocation } from '@/state/location/selectedLocation';
 import { useRadarLoop } from '@/state/radar/radarLoop';
+import { useLayerPrefs } from '@/state/useLayerPrefs';
 import { useNow } from '@/state/useNow';
 import { MapNotice } from '@/ui/map/MapNotice';
+
+function ForecastNotice(): ReactNode {
+  const { steps, forecastErrorCode } = useRadarLoop();
+  const [{ isNextHourVisible }] = useLayerPrefs();
+  const { location } = useSelectedLocation();
+
+  if (!isNextHourVisible || steps.at(-1)?.kind === 'forecast') return null;
+  if (!location) return <MapNotice message="Next hour needs a location" />;
+  if (forecastErrorCode) return <MapNotice tone="caution" message="Next hour unavailable" />;
+  return <MapNotice icon={ClockIcon} message="Loading next hour…" />;
+}
 
 export function RadarNotices(): ReactNode {
   const { latestTime, isViewCovered, isInterrupted, retryDownload } = useRadarLoop();
@@ -31,6 +44,7 @@ export function RadarNotices(): ReactNode {
       {isInterrupted && !isViewCovered && (
         <MapNotice tone="caution" message="Radar partly missing" action={retryAction} />
       )}
+      <ForecastNotice />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatCoordinates, roundCoordinates, type Coordinates } from '@/core/geo/coordinates';
+import { formatCoordinates, type Coordinates } from '@/core/geo/coordinates';
 import { useSelectedLocation } from '@/state/location/selectedLocation';
 import { useLocationName } from '@/state/location/useLocationName';
 import { useShowToast } from '@/state/toast';

@@ -59,7 +59,7 @@ export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: 
 export const GRADIENTS = {
   // The first stop is darker than `control`, so that white text keeps a contrast of 4.5.
   primary: ['#147CAA', '#0E6B93'],
-  navy: ['#143666', '#0A1936'],
+  navy: ['#17407A', '#0F2750'],
   danger: ['#C0362F', '#8F2420'],
 } as const;
 

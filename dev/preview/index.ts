@@ -1,3 +1,5 @@
+import './textInputPolyfill';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createCoreServices } from '@/core/services';

@@ -11,11 +11,12 @@ const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 const MEDIUM_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 24 } };
 const LARGE_PHONE = { width: 430, height: 932, insets: { top: 59, bottom: 24 } };
 
+// Neighbours differ in size, because the app reads the text size again on a resize.
 const VARIANTS = [
   { ...MEDIUM_PHONE, colorScheme: 'light', fontScale: 1 },
   { ...SMALL_PHONE, colorScheme: 'light', fontScale: 2 },
-  { ...SMALL_PHONE, colorScheme: 'dark', fontScale: 1 },
   { ...LARGE_PHONE, colorScheme: 'dark', fontScale: 1 },
+  { ...SMALL_PHONE, colorScheme: 'dark', fontScale: 1 },
 ] as const;
 
 async function applyVariant(
@@ -23,8 +24,10 @@ async function applyVariant(
   { width, height, colorScheme, fontScale }: (typeof VARIANTS)[number],
 ): Promise<void> {
   await page.evaluate((scale) => (window.previewOptions.fontScale = scale), fontScale);
-  await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
+  // react-native-web misses a colour scheme change that arrives in the same frame as a resize.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.setViewportSize({ width, height });
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.waitForFunction(() => window.previewMaps.every((map) => map.areTilesLoaded()), undefined, {
     polling: 100,

@@ -1,3 +1,5 @@
+import { API_URL } from '@/tests/browser/support/addresses';
+import { getTimeline } from '@/tests/browser/support/radar';
 import { waitForMap } from '@/tests/browser/support/map';
 import { openApp } from '@/tests/browser/support/openApp';
 import { expect, test } from '@/tests/browser/support/test';
@@ -25,4 +27,19 @@ test('map without location', async ({ page }) => {
   await expect(page.getByText(/^Latest ·/)).toBeVisible();
   await waitForMap(page);
   await captureScreen(page, 'map-location-denied');
+});
+
+test('map with the next hour', async ({ page }) => {
+  await openApp(page, { layerPrefs: { isNextHourVisible: true, loopMinutes: 120 } });
+  await getTimeline(page).getByText('+1 h').click();
+  await captureScreen(page, 'map-next-hour');
+});
+
+test('map offline', async ({ page }) => {
+  await openApp(page);
+  await expect(getTimeline(page)).toHaveAttribute('aria-valuemax', '13');
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(/^Data from/)).toBeVisible();
+  await captureScreen(page, 'map-offline');
 });

@@ -22,7 +22,7 @@ class Settings(DatabaseSettings):
     signing_key: SecretStr = Field(min_length=32)
     data_directory: Path
     user_agent: str = "Rainsweep/1.0"
-    requests_per_minute: PositiveInt = 600
+    requests_per_minute: PositiveInt = 1800
     registrations_per_hour: PositiveInt = 120
     # URL by feed name, for example FEEDS__USGS_QUAKES. A layer without one reports that it is unavailable.
     feeds: dict[str, str] = {}

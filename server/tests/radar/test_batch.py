@@ -2,7 +2,7 @@ import numpy as np
 import pytest
 
 from rainsweep.radar.batch import forecast_locations
-from tests.support.radar import PARIS, TOPEKA, build_rain_band, request_forecast, store_radar_frames
+from tests.support.radar import NO_COVERAGE, PARIS, TOPEKA, build_rain_band, request_forecast, store_radar_frames
 
 
 async def test_rows_follow_the_order_of_the_locations(runtime):
@@ -40,6 +40,14 @@ async def test_stale_radar_is_unknown(runtime, clock):
     forecasts = await forecast_locations(runtime, [TOPEKA[0]], [TOPEKA[1]])
 
     assert np.isnan(forecasts.mm_per_hr).all()
+
+
+async def test_region_without_coverage_is_skipped(runtime):
+    store_radar_frames(runtime, *TOPEKA, NO_COVERAGE)
+
+    forecasts = await forecast_locations(runtime, [TOPEKA[0]], [TOPEKA[1]])
+
+    assert np.isnan(forecasts.observed_timestamps).all()
 
 
 async def test_no_locations_give_no_rows(runtime):

@@ -109,6 +109,17 @@ async def test_location_without_coverage_is_an_error(client, runtime, location):
     assert await fetch_error(client, *location) == (404, "no_radar_coverage")
 
 
+@pytest.mark.parametrize(
+    ("radar_overrides", "location"),
+    [({"zoom": 7}, (84.9, 0)), ({"tile_size": 256, "zoom": 5}, (0, 0))],
+    ids=["smallest", "largest"],
+)
+async def test_extreme_pixel_sizes_give_a_forecast(client, runtime, location):
+    store_radar_frames(runtime, *location, build_rain_band(-15, 30))
+
+    assert (await fetch_summary(client, *location))["status"] == "raining"
+
+
 async def test_frame_just_under_30_minutes_old_gives_a_forecast(client, runtime, clock):
     store_radar_frames(runtime, *TOPEKA)
     clock.advance_time(minutes=29, seconds=59)

@@ -5,7 +5,9 @@ import asyncio
 import numpy as np
 from numpy.typing import ArrayLike
 
+from rainsweep.radar.grid import Region, get_region_bounds
 from rainsweep.radar.history import is_history_usable
+from rainsweep.radar.palette import UNKNOWN_CODE
 from rainsweep.radar.point_forecasts import PointForecasts
 from rainsweep.radar.region_forecast import RegionForecast
 from rainsweep.radar.store import RadarStore
@@ -24,7 +26,12 @@ def _forecast_by_region(store: RadarStore, lats: ArrayLike, lons: ArrayLike, now
     forecasts = PointForecasts.create_unknown(len(lats))
     for region, indices in store.grid.group_by_region(lats, lons).items():
         history = store.find_history([region])
-        if is_history_usable(history, now_timestamp):
+        if is_history_usable(history, now_timestamp) and _has_coverage(store, region, history[-1]):
             region_forecast = RegionForecast(store, region, history)
             forecasts.set_rows(indices, region_forecast.forecast_points(lats[indices], lons[indices], now_timestamp))
     return forecasts
+
+
+def _has_coverage(store: RadarStore, region: Region, timestamp: int) -> bool:
+    """Most of the world's regions have no radar, and a nowcast of each would delay everyone's alerts."""
+    return bool((store.frames.read_pixels(timestamp, get_region_bounds(region, margin=0)) < UNKNOWN_CODE).any())

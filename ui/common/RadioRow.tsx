@@ -21,7 +21,7 @@ export function RadioRow({ isSelected, onSelect, ...rowProps }: RadioRowProps): 
   const indicator = isSelected ? (
     <CheckCircleIcon size={26} weight="fill" color={colors.control} />
   ) : (
-    <CircleIcon size={26} color={colors.controlTrack} />
+    <CircleIcon size={26} weight="light" color={colors.secondaryText} />
   );
   return (
     <ListRow

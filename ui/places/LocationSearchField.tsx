@@ -15,7 +15,7 @@ export function LocationSearchField({ label, query, onChange }: LocationSearchFi
     <TextField
       label={label}
       icon={MagnifyingGlassIcon}
-      placeholder="Town or ZIP code"
+      placeholder="Town or ZIP"
       value={query}
       onChangeText={onChange}
       maxLength={zSearchLocationsQuery.shape.query.maxLength ?? undefined}

@@ -52,3 +52,8 @@ def test_sectors_are_unfolded_by_their_own_nyquist_velocity():
 
 def test_sweep_without_echo_stays_empty():
     assert_wind_is_recovered(np.full((360, 300), np.nan))
+
+
+def test_missing_nyquist_velocity_is_an_error_and_not_an_empty_sweep():
+    with pytest.raises(ValueError, match="must be positive"):
+        dealias_velocity(build_uniform_wind(10).astype(np.float32), np.zeros(360))

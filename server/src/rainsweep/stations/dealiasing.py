@@ -34,6 +34,8 @@ Boundaries = dict[int, dict[int, Boundary]]
 
 def dealias_velocity(velocity: NDArray[np.float32], nyquist_by_radial: NDArray[np.float64]) -> NDArray[np.float32]:
     """`velocity` is [radial, gate] over a full circle in azimuth order, and NaN where nothing was measured."""
+    if nyquist_by_radial.min() <= 0:
+        raise ValueError(f"nyquist_by_radial must be positive, got {nyquist_by_radial.min()}")
     intervals = 2 * nyquist_by_radial.astype(np.float32)[:, None]
     labels = _label_regions(velocity / intervals)
     # Sectors of a cut can have different Nyquist velocities. Rounding a jump to whole folds tolerates that.

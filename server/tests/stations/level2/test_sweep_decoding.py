@@ -1,9 +1,19 @@
+import bz2
+
 import numpy as np
 import pytest
 
 from rainsweep.stations.level2.sweep_decoding import decode_sweep
 from rainsweep.stations.volume import NO_ECHO, RANGE_FOLDED, Cut
-from tests.support.level2 import GATE_COUNT, STATION_LAT, STATION_LON, CutSpec, build_volume, build_volume_parts
+from tests.support.level2 import (
+    GATE_COUNT,
+    STATION_LAT,
+    STATION_LON,
+    CutSpec,
+    build_volume,
+    build_volume_parts,
+    encode_record,
+)
 
 CUT = Cut(0, 0.5, ("reflectivity", "velocity", "correlation"))
 
@@ -53,4 +63,12 @@ def test_cut_with_a_missing_record_raises_an_error():
     del parts[2]
 
     with pytest.raises(ValueError, match="240 of 360 radials"):
+        decode_sweep(b"".join(parts), CUT, "reflectivity")
+
+
+def test_radial_without_its_position_block_raises_an_error():
+    parts = build_volume_parts([CutSpec(0.48)])
+    parts[1] = encode_record([bz2.decompress(parts[1][4:]).replace(b"RVOL", b"RXXX")])
+
+    with pytest.raises(ValueError, match="corrupt record"):
         decode_sweep(b"".join(parts), CUT, "reflectivity")

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from itertools import accumulate, pairwise
 
-from rainsweep.stations.level2.records import Level2Archive, Level2File, read_level2_file
+from rainsweep.stations.level2.records import Level2Archive, Level2File, convert_decoding_errors, read_level2_file
 from rainsweep.stations.schemas import Product
 from rainsweep.stations.volume import Cut, VolumeSummary
 
@@ -27,6 +27,7 @@ class VolumeIndex:
     record_indices_by_cut: dict[int, list[int]]
 
 
+@convert_decoding_errors()
 def index_volume(archive: Level2Archive) -> VolumeIndex:
     file = read_level2_file(archive.join_records([-1]))
     last_radial = file.radial_records[-1]["msg_header"]
@@ -41,6 +42,7 @@ def index_volume(archive: Level2Archive) -> VolumeIndex:
     return VolumeIndex(_summarize_volume(file, pattern), record_indices_by_cut)
 
 
+@convert_decoding_errors()
 def predict_volume_index(first_records: bytes) -> VolumeIndex:
     """Return the cuts that the volume which starts with `first_records` is planned to have."""
     file = read_level2_file(first_records)
@@ -58,6 +60,8 @@ def _summarize_volume(file: Level2File, pattern: list[CutParameters]) -> VolumeS
     header = file.volume_header
     start_time = DAY_ZERO + timedelta(days=header["date"], seconds=header["time"] // 1000)
     lat, lon, _ = file.location()
+    if not (abs(lat) <= 90 and abs(lon) <= 180):
+        raise ValueError(f"volume has an invalid position: {lat}, {lon}")
     return VolumeSummary(header["icao"].decode(), int(header["extension"]), start_time, lat, lon, _list_cuts(pattern))
 
 

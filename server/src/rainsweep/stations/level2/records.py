@@ -3,7 +3,8 @@
 import io
 import os
 import struct
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import Any
 
@@ -51,7 +52,13 @@ def read_level2_file(body: bytes) -> Level2File:
     os.environ.setdefault("PYART_QUIET", "1")
     from pyart.io.nexrad_level2 import NEXRADLevel2File
 
+    return NEXRADLevel2File(io.BytesIO(body))
+
+
+@contextmanager
+def convert_decoding_errors() -> Iterator[None]:
+    """Py-ART validates nothing, so a corrupt record fails wherever its data is first used."""
     try:
-        return NEXRADLevel2File(io.BytesIO(body))
-    except (OSError, struct.error) as error:
-        raise ValueError(f"volume has a corrupt record: {error}") from error
+        yield
+    except (OSError, LookupError, OverflowError, struct.error) as error:
+        raise ValueError(f"volume has a corrupt record: {error!r}") from error

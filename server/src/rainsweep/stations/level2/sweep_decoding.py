@@ -3,7 +3,7 @@ from datetime import UTC
 import numpy as np
 
 from rainsweep.stations.dealiasing import dealias_velocity
-from rainsweep.stations.level2.records import read_level2_file
+from rainsweep.stations.level2.records import convert_decoding_errors, read_level2_file
 from rainsweep.stations.schemas import Product
 from rainsweep.stations.volume import NO_ECHO, RANGE_FOLDED, Cut, Sweep
 
@@ -13,6 +13,7 @@ RANGE_FOLDED_CODE = 1
 FIRST_VALUE_CODE = 2
 
 
+@convert_decoding_errors()
 def decode_sweep(body: bytes, cut: Cut, product: Product) -> Sweep:
     """`body` is a Level II file with at least the records of `cut`. Raises ValueError if the cut is incomplete."""
     file = read_level2_file(body)

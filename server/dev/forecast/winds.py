@@ -4,19 +4,23 @@ import numpy as np
 
 from dev.forecast.globe import LATS, build_gaussian, compute_waves
 from dev.scenario import convert_offset_to_lon_lat
+from dev.upstream.storms.cyclones import HURRICANE_WAYPOINTS, TYPHOON_WAYPOINTS
 from rainsweep.forecast.source import Grid
 
 # The low that the squall line trails from.
-LOW_LON, LOW_LAT = convert_offset_to_lon_lat(east_km=-160, north_km=480)
+LOW_LON, LOW_LAT = convert_offset_to_lon_lat(east_km=-220, north_km=800)
+CYCLONE_CENTRES = [(lat, lon) for hours, lat, lon, _ in HURRICANE_WAYPOINTS + TYPHOON_WAYPOINTS if hours == 0]
 
 
 def compute_surface_wind(hours: float) -> tuple[Grid, Grid]:
     pressure = 20 * compute_waves(1, hours, 14) + 7 * compute_waves(2, hours, 36)
-    pressure *= 1 - 0.8 * build_gaussian(LOW_LAT, LOW_LON, 1300)
-    pressure -= 34 * build_gaussian(LOW_LAT, LOW_LON, 700)
+    pressure *= 1 - 0.8 * build_gaussian(LOW_LAT, LOW_LON, 1900)
+    pressure -= 55 * build_gaussian(LOW_LAT, LOW_LON, 800)
+    for lat, lon in CYCLONE_CENTRES:
+        pressure -= 85 * build_gaussian(lat, lon, 280) + 70 * build_gaussian(lat, lon, 700)
     eastward, northward = _compute_geostrophic_wind(pressure)
     trades_and_westerlies = -6 * np.cos(np.radians(4 * LATS)) * np.cos(np.radians(LATS))
-    return eastward + trades_and_westerlies * (1 - build_gaussian(LOW_LAT, LOW_LON, 1000)), northward
+    return eastward + trades_and_westerlies * (1 - build_gaussian(LOW_LAT, LOW_LON, 1600)), northward
 
 
 def compute_jet_wind(hours: float) -> tuple[Grid, Grid]:

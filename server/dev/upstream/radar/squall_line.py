@@ -6,7 +6,7 @@ from dev.scenario import SQUALL_EAST_KM_PER_NORTH_KM
 from dev.upstream.radar.noise import CELL_NOISE, SHEET_NOISE, Field, saturate_dbz
 
 SQUALL_EXTENT_KM = 380.0
-CORE_DEPTH_KM = 11.0
+CORE_DEPTH_KM = 9.0
 
 
 def compute_squall_dbz(east_km: Field, north_km: Field, hours: float) -> Field:

@@ -24,6 +24,16 @@ function buildPhoneProject(platform) {
   };
 }
 
+function buildNativeMapProject() {
+  const project = buildPhoneProject('ios');
+  return {
+    ...project,
+    displayName: 'native-map',
+    testMatch: ['<rootDir>/tests/nativeMap/*.test.{ts,tsx}'],
+    transform: { '@3x\\.png$': '<rootDir>/tests/nativeMap/support/imagePathTransformer.js', ...project.transform },
+  };
+}
+
 module.exports = {
   // The first render on a cold cache compiles React Native.
   testTimeout: 180_000,
@@ -31,5 +41,7 @@ module.exports = {
     { ...sharedConfig, displayName: 'core', testMatch: ['<rootDir>/tests/core/**/*.test.ts'] },
     buildPhoneProject('ios'),
     buildPhoneProject('android'),
+    buildNativeMapProject(),
+    { ...sharedConfig, displayName: 'build', testMatch: ['<rootDir>/tests/build/*.test.ts'] },
   ],
 };

@@ -13,7 +13,7 @@ import { CoverageMask } from './CoverageMask';
 import { ForecastAreaMask, ForecastFrameLayer } from './ForecastFrameLayer';
 import { buildFramePaint } from './framePaint';
 
-const ObservedFrameLayer = memo(function ObservedFrameLayer({
+export const ObservedFrameLayer = memo(function ObservedFrameLayer({
   frame,
   opacity,
 }: {

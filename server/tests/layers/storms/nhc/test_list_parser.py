@@ -37,6 +37,11 @@ def test_intensity_and_pressure_are_converted_from_strings():
     assert (storm.wind_kt, storm.pressure_mb, storm.category) == (85, 972, "H2")
 
 
+@pytest.mark.parametrize("pressure", [None, "", "0", "N/A"])
+def test_missing_pressure_keeps_the_storm(pressure):
+    assert parse_listing(pressure=pressure).storm.pressure_mb is None
+
+
 def test_movement_speed_is_converted_from_mph():
     assert parse_listing().storm.movement.speed_kt == 20
 

@@ -94,10 +94,14 @@ def _build_storm(entry: ListEntry) -> Storm:
         lat=entry.latitude_numeric,
         lon=wrap_longitude(entry.longitude_numeric),
         wind_kt=entry.intensity,
-        pressure_mb=int(entry.pressure or 0) or None,
+        pressure_mb=_parse_pressure(str(entry.pressure)),
         movement=_build_movement(entry),
         updated_at=entry.last_update,
     )
+
+
+def _parse_pressure(text: str) -> int | None:
+    return int(text) if text.isdecimal() and int(text) > 0 else None
 
 
 def _build_movement(entry: ListEntry) -> StormMovement | None:

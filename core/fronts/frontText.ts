@@ -39,5 +39,5 @@ export const TEXT_BY_KIND: Record<SurfaceFeature['kind'], { title: string; expla
 };
 
 export function formatSurfacePressure(pressureMb: number): string {
-  return `${pressureMb} mb (${(pressureMb * INCHES_OF_MERCURY_PER_MB).toFixed(2)} inHg)`;
+  return `${pressureMb} mb\n${(pressureMb * INCHES_OF_MERCURY_PER_MB).toFixed(2)} inHg`;
 }

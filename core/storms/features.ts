@@ -6,10 +6,10 @@ import { DAY_MS } from '@/core/time';
 import { getIntensityColor, getStormIntensity } from './intensity';
 import { abbreviateIntensity, describeStorm, formatForecastTime, formatStormLabel } from './stormText';
 
-// Keeps a storm with a single position from filling the map at street level.
-const MIN_BOUNDS_RADIUS_DEGREES = 5;
+// Without a forecast, the wider margin shows the coasts that the storm could reach.
+const MARGIN_DEGREES = { withForecast: 3, withoutForecast: 10 };
 // A month-long track would shrink the storm's surroundings to a few points.
-const FRAMED_TRACK_DURATION_MS = 3 * DAY_MS;
+const FRAMED_TRACK_DURATION_MS = 2 * DAY_MS;
 
 function buildFeature(storm: StormSummary, geometry: GeoJSON.Geometry, properties: object): GeoJSON.Feature {
   const reference = { layerId: 'storms', featureId: storm.id, title: storm.name, subtitle: describeStorm(storm) };
@@ -87,9 +87,10 @@ export function buildForecastFeatures(storm: Storm, uses24HourClock: boolean): G
 /** The box around the storm's recent track and, when given, its forecast. */
 export function computeStormBounds({ lat, lon, updatedAt, track }: StormSummary, forecast?: Storm): Bounds {
   const recentPoints = track.filter(({ time }) => Date.parse(updatedAt) - Date.parse(time) <= FRAMED_TRACK_DURATION_MS);
+  const margin = forecast?.forecastPoints.length ? MARGIN_DEGREES.withForecast : MARGIN_DEGREES.withoutForecast;
   return computeBounds([
-    [lon - MIN_BOUNDS_RADIUS_DEGREES, lat - MIN_BOUNDS_RADIUS_DEGREES],
-    [lon + MIN_BOUNDS_RADIUS_DEGREES, lat + MIN_BOUNDS_RADIUS_DEGREES],
+    [lon - margin, lat - margin],
+    [lon + margin, lat + margin],
     ...[...recentPoints, ...(forecast?.forecastPoints ?? [])].map(convertToLonLat),
     ...(forecast?.cone?.coordinates.flat(2) ?? []),
   ]);

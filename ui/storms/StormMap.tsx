@@ -16,7 +16,7 @@ import { WeatherMap } from '@/ui/map/WeatherMap';
 
 export const STORM_MAP_HEIGHT = 320;
 
-const CARD_PADDING = { top: 16, bottom: 24, horizontal: 16 };
+const CARD_PADDING = { top: 28, bottom: 24, horizontal: 28 };
 // Clears the panels of the Map tab.
 const MAP_TAB_PADDING = { top: 120, bottom: 220, horizontal: 24 };
 

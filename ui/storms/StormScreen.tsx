@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { HurricaneIcon } from 'phosphor-react-native/src/icons/Hurricane';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findActiveStorm, isStormListComplete } from '@/core/storms/activeStorms';
@@ -19,8 +19,14 @@ import { STORM_MAP_HEIGHT } from './StormMap';
 function MissingStorm(): ReactNode {
   const { data, errorCode, refetch } = useStormsQuery();
   const now = useNow();
+  const [hasReloaded, setHasReloaded] = useState(false);
 
-  if (!data && !errorCode) {
+  // An alert can name a storm that formed after the list was cached.
+  useEffect(() => {
+    void refetch().then(() => setHasReloaded(true));
+  }, [refetch]);
+
+  if (!errorCode && (!data || !hasReloaded)) {
     return (
       <View accessible aria-busy aria-label="Loading the storm" style={styles.skeletons}>
         <Skeleton height={172} borderRadius={RADIUS.card} />

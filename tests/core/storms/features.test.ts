@@ -70,11 +70,11 @@ it('does not outline the edge at which a cone was cut', () => {
 });
 
 it('frames a cone across the antimeridian without spanning the world', () => {
-  expect(computeStormBounds(CROSSING_STORM, CROSSING_STORM)).toEqual([-183, 5, -163, 15]);
+  expect(computeStormBounds(CROSSING_STORM, CROSSING_STORM)).toEqual([-183, 7, -165, 13]);
 });
 
-it('frames only the last three days of a track', () => {
-  const storm = { ...HURRICANE, track: [buildTrackPoint(-73, 12, -20, 'TD'), ...HURRICANE.track] };
+it('frames only the last two days of a track', () => {
+  const storm = { ...HURRICANE, track: [buildTrackPoint(-72, 12, -20, 'TD'), ...HURRICANE.track] };
 
   expect(computeStormBounds(storm)).toEqual(computeStormBounds(HURRICANE));
 });

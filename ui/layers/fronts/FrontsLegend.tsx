@@ -1,42 +1,43 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { LegendItems, type LegendItem } from '@/ui/layers/common/LegendItems';
 
-import { FRONT_COLORS, SURFACE_IMAGES } from './symbols';
+import { FRONT_COLORS } from './symbols';
+
+const PART_SIZE = 14;
+
+// Each fills a square of PART_SIZE.
+const TRIANGLE = 'M0 6H2.5L7 0.5L11.5 6H14V8H0Z';
+const SEMICIRCLE = 'M0 6H2.5A4.5 4.5 0 0 1 11.5 6H14V8H0Z';
+const LOWER_SEMICIRCLE = 'M0 8H2.5A4.5 4.5 0 0 0 11.5 8H14V6H0Z';
+const DASH = 'M2 6H12V8H2Z';
+const LETTER_H = 'M2 1H4.6V5.7H9.4V1H12V13H9.4V8.3H4.6V13H2Z';
+const LETTER_L = 'M3.5 1H6.1V10.4H12V13H3.5Z';
 
 const { cold, warm, occluded, trough } = FRONT_COLORS;
 
-/** A line of equal segments in `colors`. Without an image it is dashed. */
-function LineSwatch({ colors, image }: { colors: string[]; image?: number }): ReactNode {
-  return (
-    <View style={[styles.swatch, styles.line, !image && styles.dashed]}>
-      {colors.map((color, index) => (
-        <View key={index} style={[styles.segment, { backgroundColor: color }]} />
+function buildItem(label: string, ...parts: [path: string, color: string][]): LegendItem {
+  const symbol = (
+    <Svg width={parts.length * PART_SIZE} height={PART_SIZE}>
+      {parts.map(([path, color], index) => (
+        <Path key={index} d={path} fill={color} transform={`translate(${index * PART_SIZE} 0)`} />
       ))}
-      {image && <Image source={image} resizeMode="contain" style={[styles.swatch, styles.overlay]} />}
-    </View>
+    </Svg>
   );
+  return { label, symbol };
 }
+
+const ITEMS = [
+  buildItem('Cold', [TRIANGLE, cold], [TRIANGLE, cold]),
+  buildItem('Warm', [SEMICIRCLE, warm], [SEMICIRCLE, warm]),
+  buildItem('Occluded', [TRIANGLE, occluded], [SEMICIRCLE, occluded]),
+  buildItem('Stationary', [TRIANGLE, cold], [LOWER_SEMICIRCLE, warm]),
+  buildItem('Trough', [DASH, trough], [DASH, trough]),
+  buildItem('High', [LETTER_H, cold]),
+  buildItem('Low', [LETTER_L, warm]),
+];
 
 export function FrontsLegend(): ReactNode {
-  const items: LegendItem[] = [
-    { label: 'Cold', symbol: <LineSwatch colors={[cold]} image={SURFACE_IMAGES['surface-cold']} /> },
-    { label: 'Warm', symbol: <LineSwatch colors={[warm]} image={SURFACE_IMAGES['surface-warm']} /> },
-    { label: 'Occluded', symbol: <LineSwatch colors={[occluded]} image={SURFACE_IMAGES['surface-occluded']} /> },
-    { label: 'Stationary', symbol: <LineSwatch colors={[cold, warm]} image={SURFACE_IMAGES['surface-stationary']} /> },
-    { label: 'Trough', symbol: <LineSwatch colors={[trough, trough, trough]} /> },
-    { label: 'High', symbol: <Image source={SURFACE_IMAGES['surface-high']} style={styles.letter} /> },
-    { label: 'Low', symbol: <Image source={SURFACE_IMAGES['surface-low']} style={styles.letter} /> },
-  ];
-  return <LegendItems items={items} />;
+  return <LegendItems items={ITEMS} />;
 }
-
-const styles = StyleSheet.create({
-  swatch: { width: 29, height: 16 },
-  line: { flexDirection: 'row', alignItems: 'center' },
-  dashed: { gap: 3 },
-  segment: { flex: 1, height: 2 },
-  overlay: { position: 'absolute' },
-  letter: { width: 14, height: 15 },
-});

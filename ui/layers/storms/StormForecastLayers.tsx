@@ -15,7 +15,7 @@ import { useLabelPaint } from '@/ui/map/useLabelPaint';
 import { buildMarkerPaint } from './markerPaint';
 
 const CONE_OPACITY_BY_SCHEME = { light: 0.55, dark: 0.16 };
-const MIN_LABEL_ZOOM = 2;
+const MIN_LABEL_ZOOM = 1.5;
 
 /** One storm's cone and forecast points. */
 export const StormForecastLayers = memo(function StormForecastLayers({
@@ -61,7 +61,7 @@ export const StormForecastLayers = memo(function StormForecastLayers({
         type="circle"
         beforeId={MAP_LEVELS.points}
         filter={matchKind('point')}
-        paint={buildMarkerPaint({ 1: 2.5, [MIN_LABEL_ZOOM]: 7, 4: 9 }, opacity)}
+        paint={buildMarkerPaint({ 1: 5, 2: 7, 4: 9 }, opacity)}
       />
       <Layer
         id={`${sourceId}-times`}
@@ -73,7 +73,7 @@ export const StormForecastLayers = memo(function StormForecastLayers({
           'text-field': ['get', 'label'],
           'text-font': MAP_FONTS.semiBold,
           'text-size': 11,
-          'text-variable-anchor': ['left', 'right', 'bottom', 'top'],
+          'text-variable-anchor': ['left', 'bottom', 'top', 'right'],
           'text-radial-offset': 1.2,
         }}
         paint={labelPaint}

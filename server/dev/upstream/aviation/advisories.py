@@ -8,8 +8,8 @@ Feature = dict[str, Any]
 Ring = Sequence[tuple[float, float]]
 
 SIGMET_HALF_LENGTH_KM = 260
-SIGMET_TRAILING_WIDTH_KM = 75
-SIGMET_LEADING_WIDTH_KM = 20
+SIGMET_TRAILING_WIDTH_KM = 110
+SIGMET_LEADING_WIDTH_KM = 10
 # Real convective SIGMETs are hourly. A shorter interval keeps this one on the squall line.
 SIGMET_INTERVAL_MINUTES = 15
 

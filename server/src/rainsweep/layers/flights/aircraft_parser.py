@@ -52,7 +52,7 @@ def parse_aircraft(body: bytes) -> ParsedFeed[Aircraft]:
 
 
 def _convert_report(report: AircraftReport, now: AwareDatetime) -> Aircraft | None:
-    position = report.last_position or report
+    position = report.last_position if report.lat is None and report.last_position else report
     ident = report.flight.strip()
     if report.database_flags & PRIVACY_FLAGS or not ident or position.lat is None or position.lon is None:
         return None

@@ -79,7 +79,7 @@ export function formatAltitudeRange(advisory: AviationAdvisory): string {
 
 export function formatUtcTime(time: string): string {
   const date = formatDateTime(time, { month: 'short', day: 'numeric', timeZone: 'UTC' });
-  return `${date}, ${formatClockTime(time, true, 'UTC')} UTC`;
+  return `${date}, ${formatClockTime(time, true, 'UTC')}`;
 }
 
 export function formatValidity({ type, validFrom, validTo }: AviationAdvisory, now: number): string {

@@ -8,6 +8,7 @@ export const MAX_LIVE_POSITION_AGE_MS = 3 * MINUTE_MS;
 // Spans an ocean crossing without receivers. An older position belongs to an earlier flight.
 export const MAX_POSITION_AGE_MS = 6 * HOUR_MS;
 const MAX_LEVEL_RATE_FPM = 300;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function computeFlightBounds(flight: Flight): Bounds {
   const lines = [...(flight.path?.coordinates ?? []), ...(flight.route?.coordinates ?? [])];
@@ -24,7 +25,7 @@ export function formatFlightPhase({ isOnGround, verticalRateFpm, updatedAt }: Fl
 export function listFlightReadings(flight: Flight, units: Units): { label: string; value: string }[] {
   const formatAltitude = (altitudeFt: number): string => `${formatInteger(altitudeFt)} ft`;
   const formatGroundSpeed = (speedKt: number): string =>
-    `${formatInteger(speedKt)} kt · ${formatSpeed(speedKt * KMH_PER_KNOT, units)}`;
+    `${formatInteger(speedKt)} kt · ${formatSpeed(speedKt * KMH_PER_KNOT, units).replace(' ', NO_BREAK_SPACE)}`;
   const formatTrack = (degrees: number): string => `${formatBearing(degrees)} ${formatCompassPoint(degrees)}`;
   return [
     { label: 'Altitude', value: flight.isOnGround ? 'Ground' : formatReportedValue(flight.altFt, formatAltitude) },

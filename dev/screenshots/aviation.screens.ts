@@ -43,6 +43,17 @@ for (const [state, ident] of Object.entries(IDENT_BY_STATE)) {
   });
 }
 
+test('flight search before a search', async ({ page }) => {
+  await openApp(page, { layerPrefs: LAYER_PREFS });
+  await page.getByRole('button', { name: 'Layers' }).click();
+  await page.getByRole('button', { name: 'Flight search' }).click();
+  await captureScreen(page, 'flight-empty');
+  await searchFlight(page, 'UA90');
+  await expect(page.getByText('United Airlines')).toBeVisible();
+  await page.getByRole('textbox').clear();
+  await captureScreen(page, 'flight-recent');
+});
+
 test('flight across the antimeridian', async ({ page }) => {
   await openApp(page, { path: '/flights', layerPrefs: LAYER_PREFS });
   await searchFlight(page, 'NH7');

@@ -8,6 +8,6 @@ import { ListRow } from '@/ui/common/ListRow';
 
 export function FiledRouteRow({ flight }: { flight: Flight }): ReactNode {
   const { colors } = useTheme();
-  const iconColor = flight.route ? colors.forecast : colors.secondaryText;
+  const iconColor = flight.route ? colors.control : colors.secondaryText;
   return <ListRow {...describeFiledRoute(flight)} icon={PathIcon} iconColor={iconColor} />;
 }

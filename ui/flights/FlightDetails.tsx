@@ -8,9 +8,7 @@ import { useFlightTracking } from '@/state/flights/useFlightTracking';
 import { useShowOnMap } from '@/state/mainMap';
 import { useStoredValue } from '@/state/useStoredValue';
 import { Button } from '@/ui/common/Button';
-import { ListCard } from '@/ui/common/Card';
 
-import { FiledRouteRow } from './FiledRouteRow';
 import { FlightHeader } from './FlightHeader';
 import { FlightMapCard } from './FlightMapCard';
 
@@ -37,9 +35,6 @@ export function FlightDetails({ flight }: { flight: Flight }): ReactNode {
     <>
       <FlightHeader flight={flight} />
       <FlightMapCard flight={flight} />
-      <ListCard>
-        <FiledRouteRow flight={flight} />
-      </ListCard>
       <Button label="Track on the radar map" icon={MapTrifoldIcon} onPress={trackOnMap} />
     </>
   );

@@ -41,7 +41,7 @@ export const FlightMapLayers = memo(function FlightMapLayers({
           type="line"
           beforeId={MAP_LEVELS.lines}
           filter={['==', ['get', 'kind'], 'route']}
-          paint={{ 'line-color': colors.forecast, 'line-width': 2, 'line-dasharray': [3, 2], 'line-opacity': opacity }}
+          paint={{ 'line-color': colors.text, 'line-width': 2, 'line-dasharray': [1.5, 1.5], 'line-opacity': opacity }}
         />
         <Layer
           id="flight-path"
@@ -60,7 +60,7 @@ export const FlightMapLayers = memo(function FlightMapLayers({
             'circle-radius': 3.5,
             'circle-color': halo,
             'circle-opacity': opacity,
-            'circle-stroke-color': colors.forecast,
+            'circle-stroke-color': colors.text,
             'circle-stroke-width': 2.5,
             'circle-stroke-opacity': opacity,
           }}

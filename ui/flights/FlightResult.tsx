@@ -12,7 +12,7 @@ import { Skeleton } from '@/ui/common/Skeleton';
 
 import { FlightDetails } from './FlightDetails';
 
-const SKELETON_HEIGHTS = [108, 384, 68];
+const SKELETON_HEIGHTS = [108, 428];
 
 const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
   unreachable: 'Check your connection and try again.',

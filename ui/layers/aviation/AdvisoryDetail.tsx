@@ -26,8 +26,8 @@ export function AdvisoryDetail({ advisory }: { advisory: AviationAdvisory }): Re
         <StatGrid stats={[{ label: 'Altitudes', value: formatAltitudeRange(advisory) }]} />
         <StatGrid
           stats={[
-            { label: 'Valid from', value: formatUtcTime(advisory.validFrom) },
-            { label: 'Valid until', value: formatUtcTime(advisory.validTo) },
+            { label: 'Valid from (UTC)', value: formatUtcTime(advisory.validFrom) },
+            { label: 'Valid until (UTC)', value: formatUtcTime(advisory.validTo) },
           ]}
         />
       </View>

@@ -16,9 +16,9 @@ import vfrImage from './images/airport-vfr.png';
 export const HAZARD_SYMBOLS: Record<HazardGroup, { label: string; color: string }> = {
   // Not the red of a tornado warning, which is often drawn inside a convective SIGMET.
   storms: { label: 'Storms', color: '#E0457B' },
-  turbulence: { label: 'Turbulence, wind', color: '#E07B1A' },
+  turbulence: { label: 'Turbulence', color: '#E07B1A' },
   icing: { label: 'Icing', color: '#3B82F0' },
-  visibility: { label: 'Low clouds, visibility', color: '#9A5FE0' },
+  visibility: { label: 'Low visibility', color: '#9A5FE0' },
   other: { label: 'Ash, other', color: '#9C7B5B' },
 };
 

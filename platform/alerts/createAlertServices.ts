@@ -1,14 +1,17 @@
-import * as Notifications from 'expo-notifications';
-
+import { handleBackgroundWake } from '@/core/alerts/backgroundWork';
 import type { AlertServices } from '@/core/alerts/services';
+import { createServerTransport, startAlerts } from '@/core/alerts/startAlerts';
 import type { CoreServices } from '@/core/services';
-import { convertPermission } from '@/platform/permissions';
+
+import { backgroundService, defineBackgroundTasks } from './background';
+import { createNotificationService } from './notifications';
 
 export function createAlertServices(core: CoreServices): AlertServices {
-  return {
-    notifications: {
-      getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
-      requestPermission: async () => convertPermission(await Notifications.requestPermissionsAsync()),
-    },
-  };
+  const services = startAlerts(core, {
+    ...createServerTransport(core),
+    notifications: createNotificationService(),
+    background: backgroundService,
+  });
+  defineBackgroundTasks((readFix) => handleBackgroundWake({ ...core, ...services }, readFix));
+  return services;
 }

@@ -63,7 +63,7 @@ async def test_alert_holds_the_full_official_text(client, runtime, device):
 
     [alert] = (await list_alerts(client, device))["alerts"]
 
-    assert "A tornado was located near Dover.\n\nTake cover now." in alert["officialText"]
+    assert "A tornado was located near Dover.\n\nWHAT TO DO...Take cover now." in alert["officialText"]
 
 
 async def test_update_with_a_new_message_id_does_not_alert_again(runtime, device):

@@ -19,6 +19,12 @@ def format_warning_body(
 
 
 def format_official_text(warning: WeatherWarning) -> str:
-    areas = warning.area_description and f"Areas: {warning.area_description}"
-    sections = [warning.headline, warning.description, warning.instruction, areas, f"Source: {warning.sender_name}"]
+    """The added sections are labelled as the bulletin labels its own, with `LABEL...` before the text."""
+    sections = [
+        warning.headline,
+        warning.description,
+        warning.instruction and f"WHAT TO DO...{warning.instruction}",
+        warning.area_description and f"AREAS...{warning.area_description}",
+        f"ISSUED BY...{warning.sender_name}",
+    ]
     return "\n\n".join(section.strip() for section in sections if section)

@@ -1,0 +1,44 @@
+import type { AlertPrefs, WeatherWarning } from '@/core/api/generated';
+import { TEXT_BY_BASIN } from '@/core/storms/stormText';
+import { formatClockTime, formatTimestamp, MINUTE_MS } from '@/core/time';
+
+import { BASINS } from './alertPrefs';
+import type { AlertContent } from './receivedAlerts';
+
+export function formatBasins(basins: AlertPrefs['tropicalBasins']): string {
+  if (basins.length === 0) return "None, so you won't get these alerts";
+  return basins.length === BASINS.length ? 'Worldwide' : basins.map((basin) => TEXT_BY_BASIN[basin].name).join(', ');
+}
+
+export function formatWarningPeriod(warning: WeatherWarning, now: number, uses24HourClock: boolean): string {
+  return Date.parse(warning.startsAt) > now + MINUTE_MS
+    ? `From ${formatTimestamp(warning.startsAt, now, uses24HourClock)}`
+    : `Until ${formatTimestamp(warning.endsAt, now, uses24HourClock)}`;
+}
+
+export function formatMinuteOfDay(minute: number, uses24HourClock: boolean): string {
+  return formatClockTime(minute * MINUTE_MS, uses24HourClock, 'UTC');
+}
+
+const TIME_LABELS_BY_KIND = {
+  severe: { start: 'In effect from', end: 'Until' },
+  rain: { start: 'Expected from', end: 'Until about' },
+  tropical: { start: 'Advisory time', end: 'Until' },
+  quake: { start: 'Happened at', end: 'Until' },
+  test: { start: 'From', end: 'Until' },
+};
+
+export function listAlertTimes(
+  { kind, startsAt, endsAt }: AlertContent,
+  now: number,
+  uses24HourClock: boolean,
+): { label: string; value: string }[] {
+  const { start, end } = TIME_LABELS_BY_KIND[kind];
+  const times = [
+    { label: start, time: startsAt },
+    { label: end, time: endsAt },
+  ];
+  return times.flatMap(({ label, time }) =>
+    time ? { label, value: formatTimestamp(time, now, uses24HourClock) } : [],
+  );
+}

@@ -1,0 +1,65 @@
+import { HOME_COORDINATES } from '@/dev/fakes/location';
+import { FIXED_ALERT_PAGE, WARNING_AT_HOME, WORKING_ALERT_STATUS } from '@/dev/fakes/records/alerts';
+import { API_URL } from '@/tests/browser/support/addresses';
+import { issueTornadoWarning } from '@/tests/browser/support/issueTornadoWarning';
+import { openApp } from '@/tests/browser/support/openApp';
+import { expect, test } from '@/tests/browser/support/test';
+
+import { captureScreen } from './captureScreen';
+
+test('alert list', async ({ page }) => {
+  const warnings = { updatedAt: WARNING_AT_HOME.issuedAt, warnings: [WARNING_AT_HOME] };
+  await page.clock.setSystemTime('2026-07-28T11:02:00Z');
+  await page.route(`${API_URL}/alerts?*`, (route) => route.fulfill({ json: FIXED_ALERT_PAGE }));
+  await page.route(`${API_URL}/alerts/status`, (route) => route.fulfill({ json: WORKING_ALERT_STATUS }));
+  await page.route(`${API_URL}/warnings?*`, (route) => route.fulfill({ json: warnings }));
+  await openApp(page, { path: '/alerts' });
+  await expect(page.getByText('Read more')).toBeVisible();
+  await captureScreen(page, 'alerts');
+  await page.getByRole('button', { name: /^Heavy rain/ }).click();
+  await captureScreen(page, 'alert-rain');
+});
+
+test('alerts without permissions', async ({ page }) => {
+  await openApp(page, {
+    path: '/alerts',
+    locationPermission: 'denied',
+    notificationPermission: 'denied',
+    backgroundLocationPermission: 'denied',
+  });
+  await expect(page.getByText('No alerts yet')).toBeVisible();
+  await captureScreen(page, 'alerts-empty');
+  await page.getByRole('button', { name: 'Alert settings' }).click();
+  await captureScreen(page, 'alert-settings-denied');
+});
+
+test('alerts offline', async ({ page }) => {
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await openApp(page, { path: '/alerts' });
+  await expect(page.getByText("Couldn't load your alerts")).toBeVisible();
+  await captureScreen(page, 'alerts-error');
+  await page.getByRole('button', { name: 'Alert settings' }).click();
+  await page.getByRole('switch', { name: 'A storm forms' }).click();
+  await page.getByText('How far ahead').evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'alert-settings');
+  await page.getByRole('switch', { name: 'Quiet hours' }).click();
+  await page.getByText('Magnitude').evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'alert-settings-quiet-hours');
+  await page.getByRole('button', { name: 'Oceans' }).click();
+  await captureScreen(page, 'alert-settings-oceans');
+});
+
+test('tornado warning', async ({ page, request }) => {
+  await openApp(page);
+  await expect(page.getByText(/^Latest ·/)).toBeVisible();
+  const withdrawWarning = await issueTornadoWarning(request, HOME_COORDINATES);
+  await expect(page.getByText('Tornado Warning')).toBeVisible();
+  await captureScreen(page, 'warning-banner');
+  await page.getByRole('tab', { name: 'Alerts' }).click();
+  await page.getByRole('button', { name: 'Read more' }).first().click();
+  await captureScreen(page, 'warning-text');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: /^Tornado Warning, / }).click();
+  await captureScreen(page, 'alert-tornado');
+  await withdrawWarning();
+});

@@ -1,0 +1,80 @@
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatWarningPeriod } from '@/core/alerts/alertText';
+import type { WeatherWarning } from '@/core/api/generated';
+import type { Coordinates } from '@/core/geo/coordinates';
+import { useWarningsAt } from '@/state/alerts/useWarningsAt';
+import { useLocale } from '@/state/locale';
+import { useDeviceLocation } from '@/state/location/deviceLocation';
+import { useShowOnMap } from '@/state/mainMap';
+import { useAlertPlace } from '@/state/places/usePlaces';
+import { useNow } from '@/state/useNow';
+import { applyOpacity, createStyleHook, GRADIENTS, GUTTER, RADIUS, useTheme } from '@/theme';
+import { AppText } from '@/ui/common/AppText';
+import { GradientView } from '@/ui/common/GradientView';
+import { Touchable } from '@/ui/common/Touchable';
+
+import { MAP_VIEW_BY_KIND } from './alertKinds';
+import { WarningSheet } from './WarningSheet';
+
+function WarningCard({ warning, location }: { warning: WeatherWarning; location: Coordinates }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const showOnMap = useShowOnMap();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const period = formatWarningPeriod(warning, useNow(), useLocale().uses24HourClock);
+  const { zoom, layerId } = MAP_VIEW_BY_KIND.severe;
+  return (
+    <GradientView gradient="danger" style={styles.card}>
+      <View style={styles.periodLine}>
+        <WarningIcon size={16} weight="fill" color={colors.inverseText} />
+        <AppText variant="sectionLabel" color="inverseText" style={styles.period}>
+          In effect {period}
+        </AppText>
+      </View>
+      <AppText role="heading" variant="headline" color="inverseText">
+        {warning.title}
+      </AppText>
+      <AppText color="inverseText" numberOfLines={3}>
+        {(warning.instruction ?? warning.description).replace(/\s+/g, ' ')}
+      </AppText>
+      <View style={styles.buttons}>
+        <Touchable
+          onPress={() => showOnMap({ center: location, zoom }, layerId)}
+          style={[styles.button, styles.mapButton]}
+        >
+          <AppText variant="strongCaption" style={styles.mapLabel}>
+            Show on map
+          </AppText>
+        </Touchable>
+        <Touchable onPress={() => setIsSheetOpen(true)} style={[styles.button, styles.textButton]}>
+          <AppText variant="strongCaption" color="inverseText">
+            Read more
+          </AppText>
+        </Touchable>
+      </View>
+      <WarningSheet warnings={[warning]} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </GradientView>
+  );
+}
+
+/** The warnings in effect at the alert location. They follow the live feed, so a cancelled one disappears. */
+export function ActiveWarningCards(): ReactNode {
+  const { fix } = useDeviceLocation();
+  const location = useAlertPlace() ?? fix;
+  const warnings = useWarningsAt(location);
+  return location && warnings.map((warning) => <WarningCard key={warning.id} warning={warning} location={location} />);
+}
+
+const useStyles = createStyleHook((colors) => ({
+  card: { gap: 6, padding: GUTTER + 2, borderRadius: RADIUS.card },
+  periodLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  period: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 8 },
+  button: { justifyContent: 'center', paddingHorizontal: 18, borderRadius: RADIUS.pill },
+  mapButton: { backgroundColor: colors.inverseText },
+  mapLabel: { color: GRADIENTS.danger[1] },
+  textButton: { borderWidth: 1, borderColor: applyOpacity(colors.inverseText, 0.55) },
+}));

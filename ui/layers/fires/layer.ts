@@ -2,14 +2,21 @@ import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 
 import type { LayerDefinition } from '@/ui/layers/layerDefinition';
 
+import { FireDetail } from './FireDetail';
+import { FireMarkers } from './FireMarkers';
+import { FiresLegend } from './FiresLegend';
+import { FiresNotices } from './FiresNotices';
+import { FiresStatus } from './FiresStatus';
+
 export const FIRES_LAYER: LayerDefinition = {
   id: 'fires',
   title: 'Wildfires',
   description: 'US coverage only',
   icon: FireIcon,
   color: '#E8682C',
-  MapContent: () => null,
-  Status: () => null,
-  Notices: () => null,
-  Legend: () => null,
+  MapContent: FireMarkers,
+  Status: FiresStatus,
+  Notices: FiresNotices,
+  Legend: FiresLegend,
+  FeatureDetail: FireDetail,
 };

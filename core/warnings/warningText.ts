@@ -1,0 +1,27 @@
+import type { WarningOutline } from '@/core/api/generated';
+import { DAY_MS, formatDuration, formatTimestamp, MINUTE_MS } from '@/core/time';
+
+type Period = Pick<WarningOutline, 'startsAt' | 'endsAt'>;
+
+function formatRemainingTime(durationMs: number): string {
+  return durationMs < 2 * DAY_MS
+    ? formatDuration(Math.ceil(durationMs / MINUTE_MS))
+    : `${Math.floor(durationMs / DAY_MS)} days`;
+}
+
+export function describeWarningPeriod(
+  { startsAt, endsAt }: Period,
+  now: number,
+  uses24HourClock: boolean,
+): { headline: string; detail: string } {
+  const endText = formatTimestamp(endsAt, now, uses24HourClock);
+  // The margin keeps a warning that was just issued in effect on a phone whose clock is behind.
+  return Date.parse(startsAt) > now + 5 * MINUTE_MS
+    ? { headline: `Starts ${formatTimestamp(startsAt, now, uses24HourClock)}`, detail: `Ends ${endText}` }
+    : { headline: `In effect until ${endText}`, detail: `${formatRemainingTime(Date.parse(endsAt) - now)} left` };
+}
+
+export function summarizeVisibleWarnings(warnings: WarningOutline[], incompleteCount: number): string {
+  const summary = `${new Set(warnings.map(({ id }) => id)).size || 'None'} in view`;
+  return incompleteCount > 0 ? `${summary}, ${incompleteCount} not mapped` : summary;
+}

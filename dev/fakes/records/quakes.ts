@@ -5,7 +5,17 @@ export const EMPTY_QUAKES: QuakesResponse = { updatedAt: '2026-07-28T11:01:00Z',
 
 export function buildQuake(id: string, mag: number, ageHours: number, overrides?: Partial<Quake>): Quake {
   const time = new Date(Date.parse(EMPTY_QUAKES.updatedAt) - ageHours * HOUR_MS).toISOString();
-  return { id, mag, time, depthKm: 8, lat: 38.52, lon: -95.33, place: '16 km SSW of Ottawa, Kansas', type: 'earthquake', ...overrides };
+  return {
+    id,
+    mag,
+    time,
+    depthKm: 8,
+    lat: 38.52,
+    lon: -95.33,
+    place: '16 km SSW of Ottawa, Kansas',
+    type: 'earthquake',
+    ...overrides,
+  };
 }
 
 export const FIXED_RECENT_QUAKES: QuakesResponse = {

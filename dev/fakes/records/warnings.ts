@@ -2,11 +2,22 @@ import type { WarningOutline, WarningsResponse, WeatherWarning } from '@/core/ap
 import type { Bounds } from '@/core/geo/coordinates';
 
 export function buildRectangle([west, south, east, north]: Bounds): WarningOutline['area'] {
-  const ring = [[west, south], [east, south], [east, north], [west, north], [west, south]];
+  const ring = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
   return { type: 'MultiPolygon', coordinates: [[ring]] };
 }
 
-function buildOutline(code: string, event: string, significance: WarningOutline['significance'], bounds: Bounds): WarningOutline {
+function buildOutline(
+  code: string,
+  event: string,
+  significance: WarningOutline['significance'],
+  bounds: Bounds,
+): WarningOutline {
   return {
     id: `KTOP.${code}.0001.2026`,
     messageId: `message-${code}`,

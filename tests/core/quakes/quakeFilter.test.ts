@@ -19,7 +19,7 @@ describe.each([
   });
 
   it(`is ${isIncluded ? '' : 'not '}drawn`, () => {
-    const { filter } = featureFilter(buildFilterExpression(FILTER, NOW));
+    const { filter } = featureFilter(buildFilterExpression(FILTER, NOW), 'filter');
     expect(filter({ zoom: 0 }, { type: 'Point', properties: { mag, time: Date.parse(quake.time) } })).toBe(isIncluded);
   });
 });

@@ -1,4 +1,10 @@
-import { classifyMagnitude, formatQuakeDepth, formatQuakePlace, formatQuakeTitle, summarizeQuakeCount } from '@/core/quakes/quakeText';
+import {
+  classifyMagnitude,
+  formatQuakeDepth,
+  formatQuakePlace,
+  formatQuakeTitle,
+  summarizeQuakeCount,
+} from '@/core/quakes/quakeText';
 import type { Units } from '@/core/units';
 import { buildQuake } from '@/dev/fakes/records/quakes';
 

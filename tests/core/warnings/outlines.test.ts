@@ -1,4 +1,9 @@
-import { findCurrentMessage, findLastExpiryTime, selectUnexpiredWarnings, selectWarningsInBounds } from '@/core/warnings/outlines';
+import {
+  findCurrentMessage,
+  findLastExpiryTime,
+  selectUnexpiredWarnings,
+  selectWarningsInBounds,
+} from '@/core/warnings/outlines';
 import { buildRectangle, TORNADO_OUTLINE } from '@/dev/fakes/records/warnings';
 
 const END_TIME = Date.parse(TORNADO_OUTLINE.endsAt);

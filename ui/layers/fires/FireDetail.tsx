@@ -38,7 +38,9 @@ export function FireDetail({ featureId }: FeatureDetailProps): ReactNode {
         stats={[
           { label: 'Size', value: formatFireSize(acres, locale) },
           ...distanceStats,
-          ...(discoveredAt ? [{ label: 'Discovered', value: formatTimestamp(discoveredAt, now, locale.uses24HourClock) }] : []),
+          ...(discoveredAt
+            ? [{ label: 'Discovered', value: formatTimestamp(discoveredAt, now, locale.uses24HourClock) }]
+            : []),
           { label: 'Last report', value: formatAge(updatedAt, now) },
           ...(cause ? [{ label: 'Cause', value: cause }] : []),
           ...(personnelCount ? [{ label: 'Personnel', value: formatInteger(personnelCount) }] : []),

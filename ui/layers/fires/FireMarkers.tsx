@@ -22,7 +22,12 @@ const IS_CLUSTER: ExpressionSpecification = ['has', 'point_count'];
 
 function buildFeature(fire: Fire): GeoJSON.Feature {
   const title = formatFireTitle(fire.name);
-  const reference: FeatureReference = { layerId: 'fires', featureId: fire.id, title, subtitle: formatFireLocation(fire) };
+  const reference: FeatureReference = {
+    layerId: 'fires',
+    featureId: fire.id,
+    title,
+    subtitle: formatFireLocation(fire),
+  };
   return {
     type: 'Feature',
     geometry: { type: 'Point', coordinates: convertToLonLat(fire) },

@@ -12,7 +12,14 @@ const ENTRIES = [
 ];
 
 export function FiresLegend(): ReactNode {
-  return <LegendItems items={ENTRIES.map(({ label, image }) => ({ label, symbol: <Image aria-hidden source={image} style={styles.symbol} /> }))} />;
+  return (
+    <LegendItems
+      items={ENTRIES.map(({ label, image }) => ({
+        label,
+        symbol: <Image aria-hidden source={image} style={styles.symbol} />,
+      }))}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

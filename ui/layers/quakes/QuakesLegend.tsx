@@ -14,7 +14,10 @@ function CircleSymbol({ radius, color }: { radius: number; color?: string }): Re
   return <View style={[useStyles().circle, { width: 2 * radius, height: 2 * radius, backgroundColor: color }]} />;
 }
 
-const AGE_ITEMS = AGE_STYLES.map(({ label, color }) => ({ label, symbol: <CircleSymbol radius={AGE_SYMBOL_RADIUS} color={color} /> }));
+const AGE_ITEMS = AGE_STYLES.map(({ label, color }) => ({
+  label,
+  symbol: <CircleSymbol radius={AGE_SYMBOL_RADIUS} color={color} />,
+}));
 const MAGNITUDE_ITEMS = MAGNITUDE_RADII.filter(({ mag }) => mag <= MAX_LEGEND_MAGNITUDE).map(({ mag, radius }) => ({
   label: `M ${mag}`,
   symbol: <CircleSymbol radius={radius} />,

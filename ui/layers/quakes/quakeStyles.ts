@@ -34,7 +34,17 @@ export function getAgeColor(ageMs: number): string {
 export function buildAgeExpression(property: 'color' | 'opacity', now: number): ExpressionSpecification {
   const [hour, day, week, month] = AGE_STYLES;
   const age: ExpressionSpecification = ['-', now, ['get', 'time']];
-  return ['step', age, hour[property], hour.maxAgeMs, day[property], day.maxAgeMs, week[property], week.maxAgeMs, month[property]];
+  return [
+    'step',
+    age,
+    hour[property],
+    hour.maxAgeMs,
+    day[property],
+    day.maxAgeMs,
+    week[property],
+    week.maxAgeMs,
+    month[property],
+  ];
 }
 
 export function buildFilterExpression(filter: QuakeFilter, now: number): ExpressionSpecification {

@@ -2,7 +2,13 @@ import { useMemo } from 'react';
 
 import type { Quake, QuakesResponse } from '@/core/api/generated';
 import type { QuakeFilter } from '@/core/quakes/quakeFilter';
-import { buildHistoryParams, computeSplitTime, QUAKE_HISTORY_SOURCE, RECENT_AGE_HOURS, RECENT_QUAKES_SOURCE } from '@/core/quakes/sources';
+import {
+  buildHistoryParams,
+  computeSplitTime,
+  QUAKE_HISTORY_SOURCE,
+  RECENT_AGE_HOURS,
+  RECENT_QUAKES_SOURCE,
+} from '@/core/quakes/sources';
 import { useLayerPrefs } from '@/state/useLayerPrefs';
 import { useSourceQuery, type SourceQuery } from '@/state/useSourceQuery';
 

@@ -20,12 +20,27 @@ function matchSignificance(significance: WarningOutline['significance']): Expres
   return ['==', ['get', 'significance'], significance];
 }
 
-function buildFeature({ messageId, title, event, significance, area }: WarningOutline, scheme: ColorScheme): GeoJSON.Feature {
-  const reference: FeatureReference = { layerId: 'warnings', featureId: messageId, title, subtitle: 'National Weather Service' };
-  return { type: 'Feature', geometry: area, properties: { ...reference, significance, color: getWarningColor(event, scheme) } };
+function buildFeature(
+  { messageId, title, event, significance, area }: WarningOutline,
+  scheme: ColorScheme,
+): GeoJSON.Feature {
+  const reference: FeatureReference = {
+    layerId: 'warnings',
+    featureId: messageId,
+    title,
+    subtitle: 'National Weather Service',
+  };
+  return {
+    type: 'Feature',
+    geometry: area,
+    properties: { ...reference, significance, color: getWarningColor(event, scheme) },
+  };
 }
 
-const WarningSource = memo(function WarningSource({ warnings, opacity }: MapContentProps & { warnings: WarningOutline[] }): ReactNode {
+const WarningSource = memo(function WarningSource({
+  warnings,
+  opacity,
+}: MapContentProps & { warnings: WarningOutline[] }): ReactNode {
   const { GeoJSONSource, Layer } = useMapComponents();
   const { scheme } = useTheme();
   // Reversed, so that the most urgent is drawn on top.
@@ -37,7 +52,10 @@ const WarningSource = memo(function WarningSource({ warnings, opacity }: MapCont
         id="warning-fill"
         type="fill"
         beforeId={MAP_LEVELS.areas}
-        paint={{ 'fill-color': COLOR, 'fill-opacity': ['case', matchSignificance('warning'), 0.16 * opacity, 0.11 * opacity] }}
+        paint={{
+          'fill-color': COLOR,
+          'fill-opacity': ['case', matchSignificance('warning'), 0.16 * opacity, 0.11 * opacity],
+        }}
       />
       <Layer
         id="warning-advisory-line"
@@ -45,7 +63,11 @@ const WarningSource = memo(function WarningSource({ warnings, opacity }: MapCont
         beforeId={MAP_LEVELS.lines}
         filter={matchSignificance('advisory')}
         layout={LINE_LAYOUT}
-        paint={{ 'line-color': COLOR, 'line-width': interpolateByZoom({ 3: 0.4, 7: 1 }), 'line-opacity': 0.7 * opacity }}
+        paint={{
+          'line-color': COLOR,
+          'line-width': interpolateByZoom({ 3: 0.4, 7: 1 }),
+          'line-opacity': 0.7 * opacity,
+        }}
       />
       <Layer
         id="warning-watch-line"
@@ -53,7 +75,12 @@ const WarningSource = memo(function WarningSource({ warnings, opacity }: MapCont
         beforeId={MAP_LEVELS.lines}
         filter={matchSignificance('watch')}
         layout={LINE_LAYOUT}
-        paint={{ 'line-color': COLOR, 'line-width': interpolateByZoom({ 3: 0.8, 7: 1.8 }), 'line-dasharray': [3, 2], 'line-opacity': opacity }}
+        paint={{
+          'line-color': COLOR,
+          'line-width': interpolateByZoom({ 3: 0.8, 7: 1.8 }),
+          'line-dasharray': [3, 2],
+          'line-opacity': opacity,
+        }}
       />
       {/* The casing separates a red or amber outline from heavy rain of the same colour. */}
       <Layer
@@ -62,7 +89,11 @@ const WarningSource = memo(function WarningSource({ warnings, opacity }: MapCont
         beforeId={MAP_LEVELS.lines}
         filter={matchSignificance('warning')}
         layout={LINE_LAYOUT}
-        paint={{ 'line-color': MAP_PALETTES[scheme].halo, 'line-width': interpolateByZoom({ 3: 2, 7: 5.5 }), 'line-opacity': opacity }}
+        paint={{
+          'line-color': MAP_PALETTES[scheme].halo,
+          'line-width': interpolateByZoom({ 3: 2, 7: 5.5 }),
+          'line-opacity': opacity,
+        }}
       />
       <Layer
         id="warning-line"

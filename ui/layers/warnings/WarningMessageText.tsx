@@ -21,7 +21,11 @@ export function WarningMessageText({ messageId }: { messageId: string }): ReactN
 
   if (!message) {
     return errorCode ? (
-      <Notice tone="caution" message="Couldn't load the official text." action={{ label: 'Try again', onPress: refetch }} />
+      <Notice
+        tone="caution"
+        message="Couldn't load the official text."
+        action={{ label: 'Try again', onPress: refetch }}
+      />
     ) : (
       <View accessible role="progressbar" aria-label="Loading the official text" style={styles.skeleton}>
         <Skeleton height={88} borderRadius={RADIUS.inset} />

@@ -8,11 +8,16 @@ import { WARNING_STYLES } from './warningStyles';
 
 export function WarningsLegend(): ReactNode {
   const { scheme, colors } = useTheme();
-  const advisorySwatch = <View style={[styles.advisory, { backgroundColor: applyOpacity(colors.secondaryText, 0.2) }]} />;
+  const advisorySwatch = (
+    <View style={[styles.advisory, { backgroundColor: applyOpacity(colors.secondaryText, 0.2) }]} />
+  );
   return (
     <>
       <LegendItems
-        items={Object.values(WARNING_STYLES).map((style) => ({ label: style.label, symbol: <AreaSwatch color={style[scheme]} /> }))}
+        items={Object.values(WARNING_STYLES).map((style) => ({
+          label: style.label,
+          symbol: <AreaSwatch color={style[scheme]} />,
+        }))}
       />
       <LegendItems
         items={[

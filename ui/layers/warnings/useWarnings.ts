@@ -11,6 +11,9 @@ export function useWarnings(): { query: SourceQuery<WarningsResponse>; warnings:
   const query = useSourceQuery(WARNINGS_SOURCE, undefined);
   const loadedWarnings = query.data?.warnings;
   const expiryTime = findLastExpiryTime(loadedWarnings ?? [], useNow());
-  const warnings = useMemo(() => selectUnexpiredWarnings(loadedWarnings ?? [], expiryTime), [loadedWarnings, expiryTime]);
+  const warnings = useMemo(
+    () => selectUnexpiredWarnings(loadedWarnings ?? [], expiryTime),
+    [loadedWarnings, expiryTime],
+  );
   return { query, warnings };
 }

@@ -1,15 +1,6 @@
 import type { WarningOutline } from '@/core/api/generated';
 import { areBoundsOverlapping, computeBounds, type Bounds } from '@/core/geo/coordinates';
 
-export function selectUnexpiredWarnings(warnings: WarningOutline[], time: number): WarningOutline[] {
-  return warnings.filter(({ endsAt }) => Date.parse(endsAt) > time);
-}
-
-/** Selects the same warnings as `now`, but changes only when one expires, so it can key a memoized result. */
-export function findLastExpiryTime(warnings: WarningOutline[], now: number): number {
-  return Math.max(0, ...warnings.map(({ endsAt }) => Date.parse(endsAt)).filter((endTime) => endTime <= now));
-}
-
 export function selectWarningsInBounds(warnings: WarningOutline[], bounds: Bounds): WarningOutline[] {
   return warnings.filter(({ area }) =>
     area.coordinates.some(([exteriorRing = []]) => areBoundsOverlapping(computeBounds(exteriorRing), bounds)),

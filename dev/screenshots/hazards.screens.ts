@@ -1,3 +1,4 @@
+import { setIssuedWarnings } from '@/tests/browser/support/hazardFeeds';
 import { listDrawnFeatures, moveCamera, pressMap } from '@/tests/browser/support/map';
 import { openApp } from '@/tests/browser/support/openApp';
 import { expect, test } from '@/tests/browser/support/test';
@@ -10,9 +11,24 @@ test('warnings', async ({ page }) => {
   await openApp(page);
   await expect(page.getByText(/^Latest ·/)).toBeVisible();
   await captureScreen(page, 'warnings');
-  await pressMap(page, { lat: 38.66, lon: -96.1 });
+});
+
+test('warning sheet', async ({ page, request }) => {
+  const center = { lat: 35.2, lon: -90 };
+  await setIssuedWarnings(request, [{ ...center, isEmergency: true, areaDescription: 'Shelby, TN' }]);
+  await openApp(page, { layerPrefs: { enabled: { radar: false } } });
+  await moveCamera(page, { center, zoom: 8 });
+  await expect.poll(() => listDrawnFeatures(page, 'warnings')).toHaveLength(1);
+  await pressMap(page, center);
   await expect(page.getByText('What to do')).toBeVisible();
   await captureScreen(page, 'warning-sheet');
+  await setIssuedWarnings(request, []);
+});
+
+test('earthquake filters', async ({ page }) => {
+  await openApp(page, { layerPrefs: { enabled: { radar: false, quakes: true, fires: true } } });
+  await page.getByRole('button', { name: 'Layers' }).click();
+  await captureScreen(page, 'quake-filters');
 });
 
 test('warning without its text', async ({ page }) => {

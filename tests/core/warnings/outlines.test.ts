@@ -1,20 +1,5 @@
-import {
-  findCurrentMessage,
-  findLastExpiryTime,
-  selectUnexpiredWarnings,
-  selectWarningsInBounds,
-} from '@/core/warnings/outlines';
+import { findCurrentMessage, selectWarningsInBounds } from '@/core/warnings/outlines';
 import { buildRectangle, TORNADO_OUTLINE } from '@/dev/fakes/records/warnings';
-
-const END_TIME = Date.parse(TORNADO_OUTLINE.endsAt);
-
-it.each([
-  [-1, 1],
-  [0, 0],
-])('at %i ms from its end time, keeps %i of one warning', (offsetMs, expectedCount) => {
-  const expiryTime = findLastExpiryTime([TORNADO_OUTLINE], END_TIME + offsetMs);
-  expect(selectUnexpiredWarnings([TORNADO_OUTLINE], expiryTime)).toHaveLength(expectedCount);
-});
 
 it('finds a warning in a view that crosses the antimeridian', () => {
   const aleutianWarning = { ...TORNADO_OUTLINE, area: buildRectangle([-179, 51, -177, 53]) };

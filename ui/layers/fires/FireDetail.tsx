@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatContainment, formatFireSize } from '@/core/fires/fireText';
 import { FIRES_SOURCE } from '@/core/fires/source';
-import { formatAge, formatTimestamp } from '@/core/time';
+import { formatAge } from '@/core/time';
 import { formatInteger } from '@/core/units';
 import { useLocale } from '@/state/locale';
 import { useNow } from '@/state/useNow';
@@ -38,9 +38,7 @@ export function FireDetail({ featureId }: FeatureDetailProps): ReactNode {
         stats={[
           { label: 'Size', value: formatFireSize(acres, locale) },
           ...distanceStats,
-          ...(discoveredAt
-            ? [{ label: 'Discovered', value: formatTimestamp(discoveredAt, now, locale.uses24HourClock) }]
-            : []),
+          ...(discoveredAt ? [{ label: 'Discovered', value: formatAge(discoveredAt, now) }] : []),
           { label: 'Last report', value: formatAge(updatedAt, now) },
           ...(cause ? [{ label: 'Cause', value: cause }] : []),
           ...(personnelCount ? [{ label: 'Personnel', value: formatInteger(personnelCount) }] : []),

@@ -12,9 +12,17 @@ import { useTheme } from '@/theme';
 import type { MapContentProps } from '@/ui/layers/layerDefinition';
 import type { FeatureReference } from '@/ui/map/mapPress';
 import { MAP_LEVELS } from '@/ui/map/style/levels';
-import { MAP_PALETTES } from '@/ui/map/style/palettes';
+import { useLabelPaint } from '@/ui/map/useLabelPaint';
 
-import { FIRE_IMAGES } from './fireImages';
+import activeImage from './images/fire-active.png';
+import clusterImage from './images/fire-cluster.png';
+import containedImage from './images/fire-contained.png';
+
+const FIRE_IMAGES = {
+  'fire-active': activeImage,
+  'fire-contained': containedImage,
+  'fire-cluster': clusterImage,
+};
 
 const MAX_CLUSTER_ZOOM = 4;
 const MIN_LABEL_ZOOM = 6;
@@ -42,7 +50,8 @@ function buildFeature(fire: Fire): GeoJSON.Feature {
 
 const FireSource = memo(function FireSource({ fires = [], opacity }: MapContentProps & { fires?: Fire[] }): ReactNode {
   const { GeoJSONSource, Layer } = useMapComponents();
-  const { scheme, colors } = useTheme();
+  const { colors } = useTheme();
+  const labelPaint = useLabelPaint(opacity);
 
   return (
     <GeoJSONSource
@@ -68,13 +77,7 @@ const FireSource = memo(function FireSource({ fires = [], opacity }: MapContentP
           'text-offset': [0, 1.5],
           'text-optional': true,
         }}
-        paint={{
-          'icon-opacity': opacity,
-          'text-opacity': opacity,
-          'text-color': colors.danger,
-          'text-halo-color': MAP_PALETTES[scheme].halo,
-          'text-halo-width': 1.5,
-        }}
+        paint={{ ...labelPaint, 'text-color': colors.danger, 'icon-opacity': opacity }}
       />
       <Layer
         id="fire-cluster"

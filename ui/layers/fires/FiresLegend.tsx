@@ -1,27 +1,15 @@
+import { FlameIcon } from 'phosphor-react-native/src/icons/Flame';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
 
 import { LegendItems } from '@/ui/layers/common/LegendItems';
 
-import { FIRE_IMAGES } from './fireImages';
-
-const ENTRIES = [
-  { label: 'Active', image: FIRE_IMAGES['fire-active'] },
-  { label: 'Contained', image: FIRE_IMAGES['fire-contained'] },
-  { label: 'Several fires', image: FIRE_IMAGES['fire-cluster'] },
-];
+// The mean colours of the symbols in ./images.
+const ITEMS = [
+  { label: 'Active', color: '#F06220' },
+  { label: 'Contained', color: '#828EA0' },
+  { label: 'Several fires', color: '#C93813' },
+].map(({ label, color }) => ({ label, symbol: <FlameIcon size={16} weight="fill" color={color} /> }));
 
 export function FiresLegend(): ReactNode {
-  return (
-    <LegendItems
-      items={ENTRIES.map(({ label, image }) => ({
-        label,
-        symbol: <Image aria-hidden source={image} style={styles.symbol} />,
-      }))}
-    />
-  );
+  return <LegendItems items={ITEMS} />;
 }
-
-const styles = StyleSheet.create({
-  symbol: { width: 14, height: 17 },
-});

@@ -5,7 +5,7 @@ import { classifyMagnitude, formatMagnitude, formatQuakeDepth } from '@/core/qua
 import { formatAge, formatTimestamp } from '@/core/time';
 import { useLocale } from '@/state/locale';
 import { useNow } from '@/state/useNow';
-import { RADIUS } from '@/theme';
+import { RADIUS, useTheme } from '@/theme';
 import { AppText } from '@/ui/common/AppText';
 import { Notice } from '@/ui/common/Notice';
 import { StatGrid } from '@/ui/common/StatGrid';
@@ -16,6 +16,7 @@ import { getAgeColor, QUAKE_LABEL_COLOR } from './quakeStyles';
 import { useQuakes } from './useQuakes';
 
 export function QuakeDetail({ featureId }: FeatureDetailProps): ReactNode {
+  const { isLargeText } = useTheme();
   const locale = useLocale();
   const now = useNow();
   const { recentQuakes, olderQuakes } = useQuakes();
@@ -26,13 +27,13 @@ export function QuakeDetail({ featureId }: FeatureDetailProps): ReactNode {
   const { name, effect } = classifyMagnitude(quake.mag);
   return (
     <>
-      <View accessible style={styles.summary}>
+      <View accessible style={isLargeText ? styles.stackedSummary : styles.summary}>
         <View style={[styles.badge, { backgroundColor: getAgeColor(now - Date.parse(quake.time)) }]}>
           <AppText variant="title" style={styles.magnitude}>
             {formatMagnitude(quake.mag)}
           </AppText>
         </View>
-        <View style={styles.description}>
+        <View style={!isLargeText && styles.description}>
           <AppText variant="row">{name}</AppText>
           <AppText color="secondaryText">{effect}</AppText>
         </View>
@@ -54,6 +55,7 @@ export function QuakeDetail({ featureId }: FeatureDetailProps): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  stackedSummary: { gap: 8 },
   badge: { width: 72, height: 72, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
   magnitude: { color: QUAKE_LABEL_COLOR },
   description: { flex: 1 },

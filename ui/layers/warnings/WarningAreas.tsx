@@ -14,7 +14,16 @@ import { useWarnings } from './useWarnings';
 import { getWarningColor } from './warningStyles';
 
 const COLOR: ExpressionSpecification = ['get', 'color'];
-const LINE_LAYOUT = { 'line-join': 'round' } as const;
+
+// Bottom first. A casing separates an outline from rain of a similar colour.
+const LINES: { significance: WarningOutline['significance']; width: number; isCasing?: boolean; dashes?: number[] }[] =
+  [
+    { significance: 'advisory', width: 0.8 },
+    { significance: 'watch', width: 3, isCasing: true },
+    { significance: 'watch', width: 1.8, dashes: [3, 2] },
+    { significance: 'warning', width: 5.5, isCasing: true },
+    { significance: 'warning', width: 2.8 },
+  ];
 
 function matchSignificance(significance: WarningOutline['significance']): ExpressionSpecification {
   return ['==', ['get', 'significance'], significance];
@@ -49,7 +58,7 @@ const WarningSource = memo(function WarningSource({
   return (
     <GeoJSONSource id="warnings" data={{ type: 'FeatureCollection', features }}>
       <Layer
-        id="warning-fill"
+        id="warnings-fill"
         type="fill"
         beforeId={MAP_LEVELS.areas}
         paint={{
@@ -57,52 +66,25 @@ const WarningSource = memo(function WarningSource({
           'fill-opacity': ['case', matchSignificance('warning'), 0.16 * opacity, 0.11 * opacity],
         }}
       />
-      <Layer
-        id="warning-advisory-line"
-        type="line"
-        beforeId={MAP_LEVELS.lines}
-        filter={matchSignificance('advisory')}
-        layout={LINE_LAYOUT}
-        paint={{
-          'line-color': COLOR,
-          'line-width': interpolateByZoom({ 3: 0.4, 7: 1 }),
-          'line-opacity': 0.7 * opacity,
-        }}
-      />
-      <Layer
-        id="warning-watch-line"
-        type="line"
-        beforeId={MAP_LEVELS.lines}
-        filter={matchSignificance('watch')}
-        layout={LINE_LAYOUT}
-        paint={{
-          'line-color': COLOR,
-          'line-width': interpolateByZoom({ 3: 0.8, 7: 1.8 }),
-          'line-dasharray': [3, 2],
-          'line-opacity': opacity,
-        }}
-      />
-      {/* The casing separates a red or amber outline from heavy rain of the same colour. */}
-      <Layer
-        id="warning-casing"
-        type="line"
-        beforeId={MAP_LEVELS.lines}
-        filter={matchSignificance('warning')}
-        layout={LINE_LAYOUT}
-        paint={{
-          'line-color': MAP_PALETTES[scheme].halo,
-          'line-width': interpolateByZoom({ 3: 2, 7: 5.5 }),
-          'line-opacity': opacity,
-        }}
-      />
-      <Layer
-        id="warning-line"
-        type="line"
-        beforeId={MAP_LEVELS.lines}
-        filter={matchSignificance('warning')}
-        layout={LINE_LAYOUT}
-        paint={{ 'line-color': COLOR, 'line-width': interpolateByZoom({ 3: 1.1, 7: 2.8 }), 'line-opacity': opacity }}
-      />
+      {LINES.map(({ significance, width, isCasing, dashes }) => {
+        const id = `warnings-${significance}-${isCasing ? 'casing' : 'line'}`;
+        return (
+          <Layer
+            key={id}
+            id={id}
+            type="line"
+            beforeId={MAP_LEVELS.lines}
+            filter={matchSignificance(significance)}
+            layout={{ 'line-join': 'round' }}
+            paint={{
+              'line-color': isCasing ? MAP_PALETTES[scheme].halo : COLOR,
+              'line-width': interpolateByZoom({ 3: 0.4 * width, 7: width }),
+              'line-opacity': opacity,
+              ...(dashes && { 'line-dasharray': dashes }),
+            }}
+          />
+        );
+      })}
     </GeoJSONSource>
   );
 });

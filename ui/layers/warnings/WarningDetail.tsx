@@ -29,7 +29,7 @@ export function WarningDetail({ featureId }: FeatureDetailProps): ReactNode {
   const { headline, detail } = describeWarningPeriod(warning, now, uses24HourClock);
   return (
     <>
-      <View accessible style={[styles.period, { backgroundColor: applyOpacity(color, 0.12) }]}>
+      <View accessible style={[styles.period, { borderColor: color, backgroundColor: applyOpacity(color, 0.12) }]}>
         <WarningIcon size={28} weight="fill" color={color} />
         <View style={styles.periodText}>
           {warning.isEmergency && (
@@ -49,6 +49,13 @@ export function WarningDetail({ featureId }: FeatureDetailProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  period: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14, borderRadius: RADIUS.inset },
+  period: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 14,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.inset,
+  },
   periodText: { flex: 1 },
 });

@@ -25,8 +25,8 @@ ZONE_PRODUCTS: list[tuple[ProductName, str, tuple[str, ...]]] = [
 ]
 # Vertices are (km ahead of the line's leading edge, km north of home).
 STORM_PRODUCTS: list[tuple[ProductName, str, list[tuple[float, float]]]] = [
-    ("severe_thunderstorm", "Pottawatomie, KS; Wabaunsee, KS", [(-20, 36), (16, 42), (19, 8), (17, -24), (-20, -20)]),
-    ("tornado", "Lyon, KS; Morris, KS", [(-13, -38), (18, -29), (24, -50), (-9, -51)]),
+    ("severe_thunderstorm", "Pottawatomie, KS; Wabaunsee, KS", [(-32, 36), (16, 42), (19, 8), (17, -24), (-26, -22)]),
+    ("tornado", "Lyon, KS; Morris, KS", [(-36, -44), (18, -29), (28, -54), (-28, -66)]),
 ]
 
 

@@ -25,6 +25,11 @@ const LINES: { significance: WarningOutline['significance']; width: number; isCa
     { significance: 'warning', width: 2.8 },
   ];
 
+interface WarningAreasProps extends MapContentProps {
+  /** Defaults to `opacity`. At 0 the colours below stay true, and the areas still respond to taps. */
+  fillOpacity?: number;
+}
+
 function matchSignificance(significance: WarningOutline['significance']): ExpressionSpecification {
   return ['==', ['get', 'significance'], significance];
 }
@@ -49,7 +54,8 @@ function buildFeature(
 const WarningSource = memo(function WarningSource({
   warnings,
   opacity,
-}: MapContentProps & { warnings: WarningOutline[] }): ReactNode {
+  fillOpacity = opacity,
+}: WarningAreasProps & { warnings: WarningOutline[] }): ReactNode {
   const { GeoJSONSource, Layer } = useMapComponents();
   const { scheme } = useTheme();
   // Reversed, so that the most urgent is drawn on top.
@@ -63,7 +69,7 @@ const WarningSource = memo(function WarningSource({
         beforeId={MAP_LEVELS.areas}
         paint={{
           'fill-color': COLOR,
-          'fill-opacity': ['case', matchSignificance('warning'), 0.16 * opacity, 0.11 * opacity],
+          'fill-opacity': ['case', matchSignificance('warning'), 0.16 * fillOpacity, 0.11 * fillOpacity],
         }}
       />
       {LINES.map(({ significance, width, isCasing, dashes }) => {
@@ -89,6 +95,6 @@ const WarningSource = memo(function WarningSource({
   );
 });
 
-export function WarningAreas({ opacity }: MapContentProps): ReactNode {
-  return <WarningSource warnings={useWarnings().warnings} opacity={opacity} />;
+export function WarningAreas(props: WarningAreasProps): ReactNode {
+  return <WarningSource {...props} warnings={useWarnings().warnings} />;
 }

@@ -7,6 +7,7 @@ import sys
 from pathlib import Path
 
 import pytest
+from sqlalchemy import text
 
 from rainsweep.jobs.runner import run_job
 from rainsweep.layers.warnings.feed import INGEST_WARNINGS
@@ -36,6 +37,15 @@ async def sockets(devices, open_socket):
 
 async def receive_alert_ids(sockets):
     return [alert["id"] for socket in sockets for alert in await socket.receive_alerts()]
+
+
+async def are_job_locks_free(runtime):
+    statement = text(
+        "SELECT count(*) = 0 FROM pg_locks JOIN pg_database ON oid = database "
+        "WHERE locktype = 'advisory' AND datname = current_database()"
+    )
+    async with runtime.create_session() as session:
+        return await session.scalar(statement)
 
 
 async def assert_one_alert_per_device(runtime, received_ids):
@@ -73,6 +83,7 @@ async def test_other_worker_completes_the_job_of_a_killed_one(runtime, settings,
         sys.executable, *arguments, env=os.environ | environment, cwd=Path(__file__).parents[2]
     )
     assert await worker.wait() == -signal.SIGKILL
+    await wait_until(lambda: are_job_locks_free(runtime))
 
     await run_job_chain(runtime, killed_job, is_scheduled=True)
 

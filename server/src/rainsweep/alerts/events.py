@@ -4,9 +4,10 @@ import asyncio
 import hashlib
 from collections.abc import Iterable, Sequence
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import BaseModel, Field, TypeAdapter, computed_field
+from pydantic import AfterValidator, BaseModel, Field, TypeAdapter, computed_field
 from sqlalchemy import ColumnElement, and_, select, text, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -48,6 +49,8 @@ INSERT_EVENTS = text("""
 
 # (source id, device id)
 AlertKey = tuple[str, UUID]
+# PostgreSQL refuses NUL, so one in a feed would fail the insert for every alert of the run.
+FeedText = Annotated[str, AfterValidator(lambda value: value.replace("\0", ""))]
 
 
 class AlertDraft(BaseModel):
@@ -56,14 +59,14 @@ class AlertDraft(BaseModel):
     device_ids: list[UUID]
     kind: AlertKind
     source_id: str
-    title: str
-    body: str
+    title: FeedText
+    body: FeedText
     expires_at: datetime
     starts_at: datetime | None = None
     ends_at: datetime | None = None
     lat: float | None = None
     lon: float | None = None
-    official_text: str | None = Field(default=None, exclude=True)
+    official_text: FeedText | None = Field(default=None, exclude=True)
 
     @computed_field  # type: ignore[prop-decorator]
     @property

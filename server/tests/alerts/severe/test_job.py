@@ -66,6 +66,12 @@ async def test_alert_holds_the_full_official_text(client, runtime, device):
     assert "A tornado was located near Dover.\n\nWHAT TO DO...Take cover now." in alert["officialText"]
 
 
+async def test_nul_character_in_the_feed_does_not_stop_the_alert(runtime, device):
+    await ingest_warnings(runtime, build_warning_feature(instruction="Take\0 cover."))
+
+    assert list_pushed_alerts(runtime)[0].body.endswith("Take cover.")
+
+
 async def test_update_with_a_new_message_id_does_not_alert_again(runtime, device):
     await ingest_warnings(runtime, WARNING)
     await ingest_warnings(runtime, build_update("CON"))

@@ -1,4 +1,5 @@
 import type { AlertServices } from '@/core/alerts/services';
+import { stopAlerts } from '@/core/alerts/stopAlerts';
 import { getErrorStatus } from '@/core/api/errors';
 import { deleteDevice } from '@/core/api/generated';
 import type { CoreServices } from '@/core/services';
@@ -19,5 +20,5 @@ export async function deleteUserData(services: CoreServices & AlertServices): Pr
     // This also returns the app to onboarding, and nothing registers until that is complete.
     await services.store.clear();
   });
-  await services.files.clear();
+  await Promise.all([stopAlerts(services), services.files.clear()]);
 }

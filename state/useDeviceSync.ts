@@ -12,5 +12,3 @@ export function useDeviceSync(): void {
   useDeviceUpload('fix', useDeviceLocation().fix, (fix) => uploadFix(client, fix));
   useDeviceUpload('locale', useLocale(), (body) => updateDeviceLocale({ client, body }));
 }
-
-export { useDeviceUpload };

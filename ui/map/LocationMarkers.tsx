@@ -22,7 +22,8 @@ export function LocationMarkers(): ReactNode {
     <>
       <Images images={IMAGES} />
       {fix && (
-        <GeoJSONSource id="device-location" data={{ type: 'Point', coordinates: convertToLonLat(fix) }}>
+        // With a buffer, a still image from MapLibre Native draws the halo once for each neighbouring tile.
+        <GeoJSONSource id="device-location" buffer={0} data={{ type: 'Point', coordinates: convertToLonLat(fix) }}>
           <Layer
             id="location-halo"
             type="circle"

@@ -5,6 +5,7 @@ import { renderImages } from './renderer';
 
 export type Color = [red: number, green: number, blue: number, alpha: number];
 export type Probe = [lon: number, lat: number, zoom: number];
+export type LayerProbe = [layerId: string, ...Probe];
 
 // A probe sees this many points around its position.
 const PROBE_SIZE = { width: 96, height: 96 };
@@ -27,7 +28,7 @@ export function renderColors(style: StyleSpecification, probes: Probe[]) {
 }
 
 /** The probes at which removing the named layer from `style` changes no pixel. */
-export function listBlankProbes(style: StyleSpecification, probes: [layerId: string, ...Probe][]) {
+export function listBlankProbes(style: StyleSpecification, probes: LayerProbe[]) {
   const images = renderImages(
     probes.flatMap(([layerId, lon, lat, zoom]) =>
       [style, keepLayers(style, (id) => id !== layerId)].map((variant) => ({

@@ -24,7 +24,7 @@ export function PlaybackPanel(): ReactNode {
   const isForecast = step?.kind === 'forecast';
 
   return (
-    <FloatingPanel style={styles.panel}>
+    <FloatingPanel role="region" aria-label="Radar playback" style={styles.panel}>
       <View style={styles.row}>
         <PlayButton isPlaying={isPlaying} onChange={setIsPlaying} />
         <View style={styles.flexible}>

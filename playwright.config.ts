@@ -29,6 +29,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'browser', testDir: 'tests/browser', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testDir: 'dev/benchmarks', testMatch: '*.benchmark.ts' },
     {
       name: 'screenshots',
       testDir: 'dev/screenshots',

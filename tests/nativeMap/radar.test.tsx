@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from 'expo-router/testing-library';
+import { render } from '@testing-library/react-native';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import fc from 'fast-check';
 
 import { MAX_ZOOM, MIN_ZOOM } from '@/core/geo/cameraTarget';

@@ -42,10 +42,11 @@ export function PreviewGeoJSONSource({
   ...options
 }: ComponentProps<MapComponents['GeoJSONSource']>): ReactNode {
   const map = useMap();
+  // As on the phone, the source is updated only when its serialized data changes.
+  const json = typeof data === 'string' ? data : JSON.stringify(data);
   useEffect(() => {
-    // On the phone, a string is serialized GeoJSON.
-    void map.getSource<GeoJSONSource>(id)?.setData(typeof data === 'string' ? JSON.parse(data) : data);
-  }, [map, id, data]);
+    void map.getSource<GeoJSONSource>(id)?.setData(JSON.parse(json));
+  }, [map, id, json]);
   return useSource(id, { ...options, type: 'geojson', data: { type: 'FeatureCollection', features: [] } }, children);
 }
 

@@ -24,10 +24,12 @@ test('a tap on a warning inside a zone-only watch lists both, and opens the offi
 });
 
 test('a tap on an earthquake opens its sheet', async ({ page }) => {
+  const center = { lat: 38.52, lon: -95.33 };
   await openApp(page, { layerPrefs: { enabled: { radar: false, warnings: false, quakes: true } } });
-  await expect.poll(() => listDrawnFeatures(page, 'quakes')).not.toHaveLength(0);
+  await moveCamera(page, { center, zoom: 10 });
+  await expect.poll(() => listDrawnFeatures(page, 'quakes')).toHaveLength(1);
 
-  await pressMap(page, { lat: 38.52, lon: -95.33 });
+  await pressMap(page, center);
 
   const sheet = page.getByRole('dialog', { name: 'M 3.1 earthquake' });
   await expect(sheet).toContainText('7 mi SSW of Ottawa, Kansas');

@@ -12,7 +12,7 @@ from rainsweep.nowcast.motion import MOTION_LEVEL, estimate_motion_field, trace_
 from rainsweep.nowcast.network import MODEL_LEAD_MINUTES, Network, convert_logits_to_probability, load_network
 from rainsweep.nowcast.rates import compute_rates, estimate_cutoffs
 from rainsweep.nowcast.reflectivity import RAIN_MM_PER_HR, FloatArray, convert_dbz_to_rate
-from rainsweep.nowcast.sequence import CEILING_DBZ, FLOOR_DBZ, convert_pixels_to_positions, prepare_sequence
+from rainsweep.nowcast.sequence import CEILING_DBZ, convert_pixels_to_positions, locate_cells, prepare_sequence
 from rainsweep.nowcast.trajectories import MAX_POINT_COUNT, sample_trajectories
 
 MAX_LEAD_MINUTES = 90
@@ -43,15 +43,23 @@ class RegionNowcast:
         """
         points = self._validate_points(points_yx)
         weights = _build_lead_weights(lead_minutes)
+        # Points in one cell share its forecast, which bounds the cost of a densely populated region.
+        cells_xy, cell_indices = _deduplicate_cells(locate_cells(points[:, ::-1], self.cells_per_pixel_xy))
+        cell_knots = np.empty((3, len(cells_xy), len(weights)), dtype=np.float32)
+        for batch in _split_batches(len(cells_xy)):
+            cell_knots[:, batch, 1:] = self._forecast_cells(cells_xy[batch], len(weights) - 1).mT
         rate, probability = (np.empty((len(points), weights.shape[1]), dtype=np.float32) for _ in range(2))
-        for start in range(0, len(points), MAX_POINT_COUNT):
-            batch = slice(start, start + MAX_POINT_COUNT)
-            knot_rate, knot_probability, is_unknown = self._forecast_knots(points[batch], len(weights))
-            np.matmul(knot_rate.T, weights, out=rate[batch])
-            np.clip(knot_probability.T @ weights, 0, 1, out=probability[batch])
+        for batch in _split_batches(len(points)):
+            knot_rate, knot_probability, knot_unknown = cell_knots.take(cell_indices[batch], axis=1)
+            observed_rate = self._get_observed_rate(points[batch])
+            knot_rate[:, 0] = np.fmax(observed_rate, 0)
+            knot_probability[:, 0] = observed_rate >= RAIN_MM_PER_HR
+            np.matmul(knot_rate, weights, out=rate[batch])
+            probability[batch] = _interpolate_probability(knot_probability, weights)
             if mask_unknown:
-                is_masked = is_unknown.T.astype(np.float32) @ weights > 0
-                rate[batch][is_masked] = probability[batch][is_masked] = np.nan
+                knot_unknown[:, 0] = 0
+                is_unknown = (knot_unknown @ weights > 0) | np.isnan(observed_rate)[:, np.newaxis]
+                rate[batch][is_unknown] = probability[batch][is_unknown] = np.nan
         return rate, probability
 
     def extrapolate_frame(self, lead_minutes: float) -> FloatArray:
@@ -63,25 +71,24 @@ class RegionNowcast:
         sources_xy = pixels_xy + sample_image(displacement / self.cells_per_pixel_xy, positions_xy, MOTION_LEVEL)
         return np.asarray(cv2.remap(self.newest_dbz, sources_xy, None, cv2.INTER_NEAREST, borderValue=(np.nan,)))
 
-    def _forecast_knots(
-        self, points_yx: FloatArray, knot_count: int
-    ) -> tuple[FloatArray, FloatArray, NDArray[np.bool_]]:
-        """Return (mm_per_hr, probability, is_unknown), each [knot_count, N]."""
-        positions_xy = convert_pixels_to_positions(points_yx[:, ::-1], self.cells_per_pixel_xy)
-        leads = KNOT_MINUTES[1:knot_count]
-        samples = sample_trajectories(self.images, self.displacements[: len(leads)], leads, positions_xy)
-        rows, columns = np.minimum(np.rint(points_yx).astype(np.intp), np.subtract(self.newest_dbz.shape, 1)).T
-        observed_dbz = self.newest_dbz[rows, columns]
-        rate, probability = np.zeros((2, knot_count, len(points_yx)), dtype=np.float32)
-        rate[0] = np.where(observed_dbz > FLOOR_DBZ, convert_dbz_to_rate(np.minimum(observed_dbz, CEILING_DBZ)), 0)
-        probability[0] = rate[0] >= RAIN_MM_PER_HR
+    def _forecast_cells(self, cells_xy: FloatArray, lead_count: int) -> FloatArray:
+        """Return [3, lead_count, N]: mm/h, probability, and 1 where the forecast is unknown."""
+        samples = sample_trajectories(
+            self.images, self.displacements[:lead_count], MODEL_LEAD_MINUTES[:lead_count], cells_xy
+        )
+        knots = np.zeros((3, lead_count, len(cells_xy)), dtype=np.float32)
+        rate, probability, unknown = knots
         if len(samples.features):
             logits = self.network.compute_logits(samples.features, samples.lead_indices)
-            rate[1:][samples.is_near_echo] = compute_rates(logits, samples, self.cutoffs)
-            probability[1:][samples.is_near_echo] = convert_logits_to_probability(logits[0])
-        is_unknown = np.tile(np.isnan(observed_dbz), (knot_count, 1))
-        is_unknown[1:] |= ~samples.is_covered & (rate[1:] < RAIN_MM_PER_HR)
-        return rate, probability, is_unknown
+            rate[samples.is_near_echo] = compute_rates(logits, samples, self.cutoffs)
+            probability[samples.is_near_echo] = convert_logits_to_probability(logits[0])
+        unknown[:] = ~samples.is_covered & (rate < RAIN_MM_PER_HR)
+        return knots
+
+    def _get_observed_rate(self, points_yx: FloatArray) -> FloatArray:
+        rows, columns = np.rint(points_yx).astype(np.intp).T
+        dbz = self.newest_dbz.take(np.ravel_multi_index((rows, columns), self.newest_dbz.shape, mode="clip"))
+        return convert_dbz_to_rate(np.minimum(dbz, CEILING_DBZ))
 
     def _validate_points(self, points_yx: ArrayLike) -> FloatArray:
         points = np.ascontiguousarray(points_yx, dtype=np.float32)
@@ -114,6 +121,22 @@ def compute_point_forecasts(
     """The scorer's interface: finite forecasts for minutes 1 to 60, from four 1 km frames 10 minutes apart."""
     nowcast = build_region_nowcast(frames_dbz, (-30, -20, -10, 0), 1, network)
     return nowcast.forecast_points(points_yx, np.arange(1, 61), mask_unknown=False)
+
+
+def _deduplicate_cells(cells_xy: FloatArray) -> tuple[FloatArray, NDArray[np.intp]]:
+    """Return the distinct cells in row order, and the index of each input among them."""
+    columns, rows = cells_xy.astype(np.int32).T
+    keys, cell_indices = np.unique(rows << 16 | columns, return_inverse=True)
+    return np.stack([keys & 0xFFFF, keys >> 16], axis=1).astype(np.float32), cell_indices
+
+
+def _interpolate_probability(knot_probability: FloatArray, weights: FloatArray) -> FloatArray:
+    """Interpolate under the arcsine transform, which follows the S-curve of a passing rain edge and keeps 0 and 1."""
+    return np.asarray(np.square(np.sin(np.arcsin(np.sqrt(knot_probability)) @ weights)))
+
+
+def _split_batches(count: int) -> list[slice]:
+    return [slice(start, start + MAX_POINT_COUNT) for start in range(0, count, MAX_POINT_COUNT)]
 
 
 def _build_lead_weights(lead_minutes: ArrayLike) -> FloatArray:

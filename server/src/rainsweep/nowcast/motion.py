@@ -105,7 +105,7 @@ def _refine_velocity(
         advected = sample_image(earlier_image, upstream, image_level)
         # The edge of coverage is a stationary gradient that would slow the estimate.
         coverage = earlier.coverage[image_level] * later.coverage[image_level]
-        interior = np.asarray(cv2.erode(coverage, np.ones((5, 5)), borderValue=(0,)))
+        interior = np.asarray(cv2.erode(coverage, np.ones((5, 5)), borderValue=(0,)), dtype=np.float32)
         scale = interior * sample_image(interior, upstream, image_level) / (16 * 2**image_level)
         gradient_x = cv2.Sobel(advected + later_image, -1, 1, 0) * scale
         gradient_y = cv2.Sobel(advected + later_image, -1, 0, 1) * scale

@@ -13,9 +13,9 @@ from rainsweep.nowcast.reflectivity import RAIN_MM_PER_HR, FloatArray
 COEFFICIENTS_PATH = Path(__file__).with_name("coefficients.npz")
 THRESHOLDS_MM_PER_HR = (RAIN_MM_PER_HR, 2.5, 7.6, 25.0)
 # The steps lengthen with lead time because the forecast becomes smoother.
-MODEL_LEAD_MINUTES = np.array([3, 6, 10, 15, 20, 25, 30, 37, 44, 52, 60, 70, 80, 90], dtype=np.float32)
+MODEL_LEAD_MINUTES = np.array([2, 5, 10, 16, 23, 30, 40, 50, 60, 70, 80, 90], dtype=np.float32)
 # [lead, term]: every weight is a quadratic polynomial in the logarithm of the lead time.
-LEAD_BASIS = np.vander(np.log(MODEL_LEAD_MINUTES / 25) * 0.7, 3, increasing=True).astype(np.float32)
+LEAD_BASIS = np.vander(np.log((MODEL_LEAD_MINUTES + 2) / 25) * 0.7, 3, increasing=True).astype(np.float32)
 
 
 @dataclass(frozen=True)
@@ -53,4 +53,5 @@ def load_network(path: Path = COEFFICIENTS_PATH) -> Network:
 
 
 def convert_logits_to_probability(logits: FloatArray) -> FloatArray:
+    # The logistic function in a form that cannot overflow.
     return np.asarray(0.5 + 0.5 * np.tanh(logits / 2))

@@ -18,14 +18,15 @@ from rainsweep.nowcast.trajectories import MAX_POINT_COUNT, TrajectorySamples, s
 THRESHOLDS_DBZ = np.array([convert_rate_to_dbz(rate) for rate in THRESHOLDS_MM_PER_HR], dtype=np.float32)
 # Probability cutoffs by lead and threshold. CSI is highest for a cutoff of about CSI / (1 + CSI).
 MAX_CUTOFFS = {
-    3: (0.48, 0.45, 0.42, 0.40),
-    10: (0.45, 0.37, 0.32, 0.30),
-    30: (0.41, 0.30, 0.24, 0.22),
+    2: (0.47, 0.43, 0.40, 0.38),
+    10: (0.44, 0.37, 0.32, 0.30),
+    30: (0.39, 0.30, 0.24, 0.22),
     60: (0.37, 0.26, 0.20, 0.20),
     90: (0.34, 0.24, 0.20, 0.20),
 }
+MIN_MATCHED_LEAD_MINUTES = 10
 MIN_AREA_RATIO = 0.9
-MAX_SHOWER_CONTIGUITY = 0.3
+MAX_SHOWER_CONTIGUITY = 0.2
 # Slope of the reflectivity below the first threshold.
 DBZ_PER_LOGIT = 5
 
@@ -56,10 +57,15 @@ def _classify_rain_types(samples: TrajectorySamples) -> NDArray[np.intp]:
 
 
 def _select_echo_positions(images: FeatureImages) -> FloatArray:
-    """Return up to MAX_POINT_COUNT positions, spread evenly over the echoes and their surroundings."""
-    cells_yx = np.argwhere(images.context[..., ContextChannel.ECHO_DISTANCE_KM] < 8)
-    indices = np.linspace(0, len(cells_yx) - 1, min(len(cells_yx), MAX_POINT_COUNT), dtype=np.intp)
-    return np.ascontiguousarray(cells_yx[indices, ::-1] * 2**CONTEXT_LEVEL, dtype=np.float32)
+    """Return MAX_POINT_COUNT positions spread evenly over the echoes and their surroundings, or none."""
+    cells_xy = np.argwhere(images.context[..., ContextChannel.ECHO_DISTANCE_KM] < 8)[:, ::-1].astype(np.float32)
+    if not len(cells_xy):
+        return cells_xy
+    indices = np.arange(MAX_POINT_COUNT)
+    # A low-discrepancy offset within each cell resolves showers that are smaller than the cell.
+    offsets_xy = np.outer(indices, (0.754878, 0.569840)) % 1 - 0.5
+    positions_xy = (cells_xy[indices * len(cells_xy) // MAX_POINT_COUNT] + offsets_xy) * 2**CONTEXT_LEVEL
+    return np.ascontiguousarray(positions_xy, dtype=np.float32)
 
 
 def _match_areas(
@@ -68,7 +74,7 @@ def _match_areas(
     """Return the log-odds cutoffs [threshold, rain type] at `lead` minutes."""
     probabilities = np.array([MAX_CUTOFFS[lead]] * 2, dtype=np.float32).T
     cutoffs: FloatArray = np.log(probabilities / (1 - probabilities))
-    if not len(sources_xy):
+    if lead < MIN_MATCHED_LEAD_MINUTES or not len(sources_xy):
         return cutoffs
     lead_index = np.flatnonzero(lead == MODEL_LEAD_MINUTES)
     displacement = displacements[lead_index]
@@ -80,7 +86,8 @@ def _match_areas(
     if not len(samples.features):
         return cutoffs
     logits = network.compute_logits(samples.features, samples.lead_indices + lead_index)
-    intensity, rain_fraction, *_ = sample_image(images.state[0], samples.upstream_xy[np.newaxis])[0].T
+    intensity = sample_image(images.state[0], samples.upstream_xy[np.newaxis])[0, :, 0]
+    rain_fraction = sample_image(images.state[1], samples.upstream_xy[np.newaxis], level=1)[0, :, 1]
     extrapolated = [rain_fraction, *(intensity + FLOOR_DBZ >= threshold for threshold in THRESHOLDS_DBZ[1:])]
     rain_types = _classify_rain_types(samples)
     for threshold_index, rain_type in np.ndindex(cutoffs.shape):

@@ -1,4 +1,4 @@
-"""Radar frames, validated, cleared of clutter and resampled to the working grid."""
+"""Radar frames, validated and resampled to the working grid."""
 
 from dataclasses import dataclass
 
@@ -6,9 +6,8 @@ import cv2
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
-from rainsweep.nowcast.clutter import MAX_CLUTTER_DBZ, MIN_CLUTTER_AGE_MINUTES, find_clutter
 from rainsweep.nowcast.grids import CELL_KM, build_pyramid
-from rainsweep.nowcast.reflectivity import NO_ECHO_DBZ, RAIN_MM_PER_HR, FloatArray, convert_rate_to_dbz
+from rainsweep.nowcast.reflectivity import RAIN_MM_PER_HR, FloatArray, convert_rate_to_dbz
 
 # Radar networks differ in the weakest echo that they report. Intensity is dB above this floor.
 FLOOR_DBZ = 10.0
@@ -43,21 +42,15 @@ def prepare_sequence(frames_dbz: ArrayLike, frame_minutes: ArrayLike, km_per_pix
     _validate_frames(frames, minutes, km_per_pixel)
     height, width = frames.shape[1:]
     size = (round(width * km_per_pixel / CELL_KM), round(height * km_per_pixel / CELL_KM))
-    intensities = np.stack([_resample_intensity(frame, size) for frame in frames])
     newest_dbz = frames[-1].copy()
-    if -minutes[0] >= MIN_CLUTTER_AGE_MINUTES:
-        is_clutter = find_clutter(intensities, _resample_mask(newest_dbz >= MAX_CLUTTER_DBZ, size) > 0)
-        intensities *= ~is_clutter
-        clutter_pixels = cv2.resize(is_clutter.view(np.uint8), (width, height), interpolation=cv2.INTER_NEAREST_EXACT)
-        newest_dbz[(clutter_pixels > 0) & (newest_dbz > NO_ECHO_DBZ)] = NO_ECHO_DBZ
     return RadarSequence(
         frames=[
             GridFrame(
                 minute=float(minute),
-                intensity=build_pyramid(intensity, LEVEL_COUNT),
+                intensity=build_pyramid(_resample_intensity(frame, size), LEVEL_COUNT),
                 coverage=build_pyramid(_resample_mask(~np.isnan(frame), size), LEVEL_COUNT),
             )
-            for minute, intensity, frame in zip(minutes, intensities, frames, strict=True)
+            for minute, frame in zip(minutes, frames, strict=True)
         ],
         newest_dbz=newest_dbz,
         rain_fraction=_resample_mask(newest_dbz >= convert_rate_to_dbz(RAIN_MM_PER_HR), size),
@@ -67,6 +60,11 @@ def prepare_sequence(frames_dbz: ArrayLike, frame_minutes: ArrayLike, km_per_pix
 
 def convert_pixels_to_positions(pixels_xy: FloatArray, cells_per_pixel_xy: FloatArray) -> FloatArray:
     return (pixels_xy + np.float32(0.5)) * cells_per_pixel_xy - np.float32(0.5)
+
+
+def locate_cells(pixels_xy: FloatArray, cells_per_pixel_xy: FloatArray) -> FloatArray:
+    """Return the position of the cell that contains each pixel."""
+    return np.rint(convert_pixels_to_positions(pixels_xy, cells_per_pixel_xy))
 
 
 def _resample_intensity(frame_dbz: FloatArray, size: tuple[int, int]) -> FloatArray:

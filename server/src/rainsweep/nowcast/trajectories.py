@@ -10,11 +10,11 @@ from rainsweep.nowcast.grids import sample_image
 from rainsweep.nowcast.motion import MOTION_LEVEL
 from rainsweep.nowcast.reflectivity import FloatArray
 
-# With 14 leads, this stays below the 32,767 positions that OpenCV samples in one row.
-MAX_POINT_COUNT = 2048
+# Batches of this size fit the CPU cache and, over all leads, the 32,767 positions that OpenCV samples in one row.
+MAX_POINT_COUNT = 1024
 # Rain is so rare farther from an echo than this radius that the network is not evaluated there.
-ECHO_RADIUS_KM = 6
-ECHO_RADIUS_KM_PER_MINUTE = 0.45
+ECHO_RADIUS_KM = 2
+ECHO_RADIUS_KM_PER_MINUTE = 0.4
 
 
 @dataclass(frozen=True)
@@ -33,9 +33,8 @@ def sample_trajectories(
 ) -> TrajectorySamples:
     """`positions_xy` is [1 to MAX_POINT_COUNT, 2] and `displacements` has one image per lead."""
     targets = positions_xy[np.newaxis]
-    sources = np.concatenate([sample_image(image, targets, MOTION_LEVEL) for image in displacements])
-    sources += np.tile(targets, 2)
-    upstream, system = _split_positions(sources)
+    offset_pairs = np.concatenate([sample_image(image, targets, MOTION_LEVEL) for image in displacements])
+    upstream, system = (offsets + targets for offsets in _split_offsets(offset_pairs))
     context = images.sample_context(upstream)
     radius_km = ECHO_RADIUS_KM + ECHO_RADIUS_KM_PER_MINUTE * lead_minutes[:, np.newaxis]
     is_near_echo = context[..., ContextChannel.ECHO_DISTANCE_KM] < radius_km
@@ -50,7 +49,7 @@ def sample_trajectories(
     return TrajectorySamples(is_covered, is_near_echo, lead_indices, upstream[0], features)
 
 
-def _split_positions(sources: FloatArray) -> list[FloatArray]:
+def _split_offsets(offset_pairs: FloatArray) -> list[FloatArray]:
     """Split [..., 4] into two contiguous [..., 2]. Copying each pair as one element is several times faster."""
-    pairs = sources.view(np.complex64)
+    pairs = offset_pairs.view(np.complex64)
     return [pairs[..., index : index + 1].copy().view(np.float32) for index in range(2)]

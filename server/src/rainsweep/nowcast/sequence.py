@@ -1,6 +1,7 @@
 """Radar frames, validated and resampled to the working grid."""
 
 from dataclasses import dataclass
+from typing import Any
 
 import cv2
 import numpy as np
@@ -71,12 +72,18 @@ def _resample_intensity(frame_dbz: FloatArray, size: tuple[int, int]) -> FloatAr
     intensity = frame_dbz - np.float32(FLOOR_DBZ)
     intensity.clip(0, CEILING_DBZ - FLOOR_DBZ, out=intensity)
     intensity[np.isnan(intensity)] = 0
-    return np.asarray(cv2.resize(intensity, size, interpolation=cv2.INTER_AREA))
+    return _average_cells(intensity, size)
 
 
 def _resample_mask(mask: NDArray[np.bool_], size: tuple[int, int]) -> FloatArray:
-    resampled = cv2.resize(mask.view(np.uint8) * np.uint8(255), size, interpolation=cv2.INTER_AREA)
-    return np.divide(resampled, 255, dtype=np.float32)
+    resampled = _average_cells(mask.view(np.uint8) * np.uint8(255), size)
+    return np.asarray(resampled / np.float32(255))
+
+
+def _average_cells(image: NDArray[Any], size: tuple[int, int]) -> NDArray[Any]:
+    """Average 2 x 2 interpolated samples per cell, because INTER_AREA is slow at a fractional factor."""
+    samples = cv2.resize(image, (2 * size[0], 2 * size[1]), interpolation=cv2.INTER_LINEAR)
+    return np.asarray(cv2.resize(samples, size, interpolation=cv2.INTER_AREA))
 
 
 def _validate_frames(frames: FloatArray, minutes: NDArray[np.float64], km_per_pixel: float) -> None:

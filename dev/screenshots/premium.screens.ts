@@ -47,6 +47,13 @@ test('pro radar', async ({ page }) => {
   await moveCamera(page, { center: { ...couplet, lat: 38.6 }, zoom: 9 });
   await pressMap(page, couplet);
   await captureScreen(page, 'pro-radar-velocity');
+  await page.getByRole('button', { name: 'Tornado Warning', exact: true }).click();
+  await expect(page.getByRole('dialog').getByText(/take cover now/i)).toBeVisible();
+});
+
+test('tilts', async ({ page }) => {
+  await openPremiumApp(page, '/pro-radar');
+  await selectOption(page, /^Topeka/);
   await page.getByRole('button', { name: /^Tilt,/ }).click();
   await captureScreen(page, 'pro-radar-tilts');
 });

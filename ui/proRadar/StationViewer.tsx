@@ -12,7 +12,8 @@ import { GUTTER, MAP_PANEL_MAX_FONT_SCALE } from '@/theme';
 import { FloatingPanel } from '@/ui/common/FloatingPanel';
 import { FontScaleLimit } from '@/ui/common/FontScaleLimit';
 import { IconButton } from '@/ui/common/IconButton';
-import { WARNINGS_LAYER } from '@/ui/layers/warnings/layer';
+import { WarningAreas } from '@/ui/layers/warnings/WarningAreas';
+import { WarningsDataNotices } from '@/ui/layers/warnings/WarningsNotices';
 import { LocationMarkers } from '@/ui/map/LocationMarkers';
 import { MapAttribution } from '@/ui/map/MapAttribution';
 import type { MapPress } from '@/ui/map/mapPress';
@@ -62,7 +63,8 @@ export function StationViewer({ site }: { site: RadarSite }): ReactNode {
       <WeatherMap target={target} maxZoom={GATE_ZOOM} onPress={handlePress}>
         <SweepLayers frames={loop.mountedFrames} visibleTime={frame?.time} />
         {frame && <RangeRings lat={antenna.lat} lon={antenna.lon} rangeKm={frame.rangeKm} />}
-        <WARNINGS_LAYER.MapContent opacity={1} />
+        {/* A fill would tint the colours that are read against the legend. */}
+        <WarningAreas opacity={1} fillOpacity={0} />
         {stations && <StationMarkers stations={stations} selectedId={site.id} />}
         <LocationMarkers />
         {press && <GateMarker coordinates={press.coordinates} />}
@@ -72,7 +74,7 @@ export function StationViewer({ site }: { site: RadarSite }): ReactNode {
         <View style={[styles.overlay, { paddingTop, paddingBottom }]}>
           <StationHeader site={site} />
           <ScanNotice loop={loop} />
-          <WARNINGS_LAYER.Notices />
+          <WarningsDataNotices />
           <View style={styles.mapFooter}>
             <View>
 <MapAttribution />

@@ -9,7 +9,6 @@ import { useStationSelection } from '@/state/stations/useStationSelection';
 import { useNow } from '@/state/useNow';
 import { AppText } from '@/ui/common/AppText';
 import { FloatingPanel } from '@/ui/common/FloatingPanel';
-import { FontScaleLimit } from '@/ui/common/FontScaleLimit';
 import { SegmentedControl } from '@/ui/common/SegmentedControl';
 import { Skeleton } from '@/ui/common/Skeleton';
 import { useLastPresentValue } from '@/ui/common/useLastPresentValue';
@@ -24,51 +23,52 @@ const PRODUCT_OPTIONS: { value: Product; label: string }[] = [
   { value: 'velocity', label: 'Velocity' },
   { value: 'correlation', label: 'Correlation' },
 ];
-// The panel's rows are full at 320 points.
-const MAX_FONT_SCALE = 1.1;
 
 export function ScanPanel({ loop }: { loop: StationLoop }): ReactNode {
   const { site, product, tilt, selectProduct, selectTilt } = useStationSelection();
   const { scan, frames } = loop;
+  const hasFailed = !scan.data && scan.errorCode !== undefined;
   // The tilts stay selectable while another tilt or product loads, or after it has failed.
   const station = useLastPresentValue(scan.data?.station ?? null);
 
   return (
-    <FontScaleLimit maxScale={MAX_FONT_SCALE}>
-      <FloatingPanel style={styles.panel}>
-        <View style={styles.row}>
-          <PlayButton isPlaying={loop.isPlaying} onChange={loop.setIsPlaying} />
-          <ScanTime loop={loop} />
-          {station && station.id === site?.id && (
-            <TiltControl tilts={station.tilts} tilt={tilt} onChange={selectTilt} />
-          )}
+    <FloatingPanel style={styles.panel}>
+      <View style={styles.row}>
+        {!hasFailed && <PlayButton isPlaying={loop.isPlaying} onChange={loop.setIsPlaying} />}
+        <View accessible style={styles.time}>
+          {hasFailed ? <MissingScanText /> : <ScanTime time={frames[loop.frameIndex]?.time} />}
         </View>
-        {frames.length > 1 && <ScanSlider loop={loop} />}
-        <ScanLegend product={product} colorStops={scan.data?.colorStops} />
-        <SegmentedControl label="Product" options={PRODUCT_OPTIONS} value={product} onChange={selectProduct} />
-      </FloatingPanel>
-    </FontScaleLimit>
+        {station && station.id === site?.id && <TiltControl tilts={station.tilts} tilt={tilt} onChange={selectTilt} />}
+      </View>
+      {frames.length > 1 && <ScanSlider loop={loop} />}
+      {!hasFailed && <ScanLegend product={product} colorStops={scan.data?.colorStops} />}
+      <SegmentedControl label="Product" options={PRODUCT_OPTIONS} value={product} onChange={selectProduct} />
+    </FloatingPanel>
   );
 }
 
-function ScanTime({ loop: { scan, frames, frameIndex } }: { loop: StationLoop }): ReactNode {
+function ScanTime({ time }: { time: string | undefined }): ReactNode {
   const { uses24HourClock } = useLocale();
   const now = useNow();
-  const frame = frames[frameIndex];
-  if (!frame) {
-    return (
-      <View style={styles.time}>
-        {scan.errorCode ? <AppText variant="row">No scan</AppText> : <Skeleton width={76} height={36} />}
-      </View>
-    );
-  }
+  if (time === undefined) return <Skeleton width={76} height={36} />;
   return (
-    <View accessible style={styles.time}>
-      <AppText variant="row">{formatClockTime(frame.time, uses24HourClock)}</AppText>
+    <>
+      <AppText variant="row">{formatClockTime(time, uses24HourClock)}</AppText>
       <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-        {formatAge(frame.time, now)}
+        {formatAge(time, now)}
       </AppText>
-    </View>
+    </>
+  );
+}
+
+function MissingScanText(): ReactNode {
+  return (
+    <>
+      <AppText variant="row">No scan to show</AppText>
+      <AppText variant="caption" color="secondaryText">
+        There may still be storms here.
+      </AppText>
+    </>
   );
 }
 

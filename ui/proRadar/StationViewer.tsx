@@ -8,7 +8,7 @@ import { STATIONS_SOURCE } from '@/core/stations/sources';
 import { useStationLoop } from '@/state/stations/useStationLoop';
 import { useStationSelection } from '@/state/stations/useStationSelection';
 import { useSourceQuery } from '@/state/useSourceQuery';
-import { GUTTER, MAP_PANEL_MAX_FONT_SCALE } from '@/theme';
+import { GUTTER } from '@/theme';
 import { FloatingPanel } from '@/ui/common/FloatingPanel';
 import { FontScaleLimit } from '@/ui/common/FontScaleLimit';
 import { IconButton } from '@/ui/common/IconButton';
@@ -33,6 +33,8 @@ const STATION_ZOOM = 7;
 // A gate of 250 m is then about 16 points long.
 const GATE_ZOOM = 12;
 const PANEL_GAP = 8;
+// The scan panel's rows are then full at 320 points.
+const MAX_FONT_SCALE = 1.1;
 
 export function StationViewer({ site }: { site: RadarSite }): ReactNode {
   const paddingTop = useSafeAreaInsets().top + PANEL_GAP;
@@ -70,15 +72,15 @@ export function StationViewer({ site }: { site: RadarSite }): ReactNode {
         {press && <GateMarker coordinates={press.coordinates} />}
       </WeatherMap>
       <StatusBarScrim />
-      <FontScaleLimit maxScale={MAP_PANEL_MAX_FONT_SCALE}>
+      <FontScaleLimit maxScale={MAX_FONT_SCALE}>
         <View style={[styles.overlay, { paddingTop, paddingBottom }]}>
           <StationHeader site={site} />
           <ScanNotice loop={loop} />
           <WarningsDataNotices />
           <View style={styles.mapFooter}>
             <View>
-<MapAttribution />
-</View>
+              <MapAttribution />
+            </View>
             <FloatingPanel>
               <IconButton label="Center on station" icon={CrosshairIcon} onPress={centerOnStation} />
             </FloatingPanel>

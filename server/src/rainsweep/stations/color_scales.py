@@ -41,8 +41,8 @@ COLOR_STOPS_BY_PRODUCT: dict[Product, list[ColorStop]] = {
     ],
     # The stops are closer together near 1, where rain, melting snow and hail differ. Debris is below 0.8.
     "correlation": [
-        ColorStop(value=0.2, color="#160B39"),
-        ColorStop(value=0.45, color="#2A1F7A"),
+        ColorStop(value=0.2, color="#43127A"),
+        ColorStop(value=0.45, color="#3D2A9E"),
         ColorStop(value=0.7, color="#2B4CB3"),
         ColorStop(value=0.8, color="#247FB8"),
         ColorStop(value=0.9, color="#2DA894"),

@@ -119,6 +119,16 @@ async def test_missing_earlier_cycle_does_not_block_ingestion(runtime, client, s
     assert await fetch_temperature(client) == 20
 
 
+async def test_damaged_cycle_is_replaced_by_the_next_one(runtime, settings, client, source, clock):
+    await run_job(runtime, INGEST_MODEL_CYCLE)
+    next(settings.data_directory.rglob("temperature.npy")).write_bytes(b"")
+    publish_next_cycle(source, clock)
+
+    await run_job(runtime, INGEST_MODEL_CYCLE)
+
+    assert await fetch_temperature(client) == 30
+
+
 async def test_at_most_two_cycles_stay_on_disk(runtime, settings, source, clock):
     for _ in range(3):
         await run_job(runtime, INGEST_MODEL_CYCLE)

@@ -30,8 +30,7 @@ async def ingest_newest_cycle(runtime: Runtime, session: AsyncSession) -> JobRes
     now = runtime.get_time()
     source = runtime.services.create_model_source(runtime)
     store = CycleStore(runtime.settings.data_directory)
-    stored_cycle = await asyncio.to_thread(store.open_current_cycle, now)
-    after_time = stored_cycle.cycle_time if stored_cycle else now - MAX_CYCLE_AGE
+    after_time = await asyncio.to_thread(store.find_current_cycle_time, now) or now - MAX_CYCLE_AGE
 
     cycle_time = await _find_newest_complete_cycle(source, after_time, now)
     if cycle_time is None:

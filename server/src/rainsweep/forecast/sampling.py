@@ -24,9 +24,9 @@ class ModelPoint:
         row_count, column_count, _ = values.shape
         row, column = (90 - self.lat) * column_count / 360, self.lon % 360 * column_count / 360
         top, left = min(int(row), row_count - 2), int(column)
-        corners = values[top : top + 2, [left % column_count, (left + 1) % column_count]]
-        weights = np.outer([top + 1 - row, row - top], [left + 1 - column, column - left])
-        return variable.encoding.decode_values(np.tensordot(weights, corners))
+        west, east = values[top : top + 2, left % column_count], values[top : top + 2, (left + 1) % column_count]
+        north, south = west * (left + 1 - column) + east * (column - left)
+        return variable.encoding.decode_values(north * (top + 1 - row) + south * (row - top))
 
     def interpolate_series(self, variable: Variable, hours: FloatArray | float) -> FloatArray:
         """`hours` count from the cycle time."""

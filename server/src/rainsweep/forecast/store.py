@@ -6,7 +6,7 @@ A point's series is contiguous in that layout, so a forecast reads a few pages o
 import functools
 import shutil
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
 import numpy as np
@@ -18,6 +18,7 @@ from rainsweep.forecast.variables import MAX_CYCLE_AGE, VARIABLES, Variable
 StoredValues = NDArray[np.int16 | np.uint8]
 
 MANIFEST_FILE_NAME = "manifest.json"
+DIRECTORY_NAME_FORMAT = "%Y%m%d%H"
 
 
 class CycleManifest(BaseModel):
@@ -44,12 +45,15 @@ class CycleStore:
         self._cycles_directory = data_directory / "forecast" / "cycles"
         self._staging_directory = data_directory / "forecast" / "staging"
 
+    def find_current_cycle_time(self, now: datetime) -> datetime | None:
+        """Reads directory names only, so that a damaged cycle cannot stop the ingestion that would replace it."""
+        names = [directory.name for directory in self._list_cycle_directories()]
+        cycle_times = [datetime.strptime(name, DIRECTORY_NAME_FORMAT).replace(tzinfo=UTC) for name in names]
+        return max((cycle_time for cycle_time in cycle_times if now - cycle_time <= MAX_CYCLE_AGE), default=None)
+
     def open_current_cycle(self, now: datetime) -> ModelCycle | None:
-        directories = self._list_cycle_directories()
-        if not directories:
-            return None
-        cycle = _open_cycle(directories[-1])
-        return cycle if now - cycle.cycle_time <= MAX_CYCLE_AGE else None
+        cycle_time = self.find_current_cycle_time(now)
+        return _open_cycle(self._get_cycle_directory(cycle_time)) if cycle_time else None
 
     def begin_cycle(self) -> None:
         # Pruning here instead of in `commit_cycle` leaves the replaced cycle for the requests that are opening it.
@@ -68,7 +72,10 @@ class CycleStore:
 
     def commit_cycle(self, manifest: CycleManifest) -> None:
         (self._staging_directory / MANIFEST_FILE_NAME).write_text(manifest.model_dump_json())
-        self._staging_directory.rename(self._cycles_directory / f"{manifest.cycle_time:%Y%m%d%H}")
+        self._staging_directory.rename(self._get_cycle_directory(manifest.cycle_time))
+
+    def _get_cycle_directory(self, cycle_time: datetime) -> Path:
+        return self._cycles_directory / cycle_time.strftime(DIRECTORY_NAME_FORMAT)
 
     def _list_cycle_directories(self) -> list[Path]:
         return sorted(self._cycles_directory.glob("[0-9]*"))

@@ -7,21 +7,28 @@ import {
   type Viewport,
 } from '@/core/geo/viewport';
 
+import { DASH_PERIOD } from './dashes';
 import { sampleWind, type WindGrid } from './windGrid';
 import { CALM_SPEED_KMH } from './windText';
 
-const STREAMLINE_COUNT = 1100;
+const SQUARE_POINTS_PER_LINE = 380;
+const MAX_LINE_COUNT = 1400;
 // Lines also start beyond the screen, so that its upwind edge and a short pan show no gap.
 const MARGIN_POINTS = 60;
-const STEP_POINTS = 8;
-// Lengths vary, or every particle would reach the end of its line at the same moment.
-const MIN_POSITION_COUNT = 7;
-const POSITION_COUNT_VARIANTS = 5;
+// Dashes are measured in line widths, so a wider line also has longer and faster particles.
+const MIN_LINE_WIDTH = 1;
+const MAX_LINE_WIDTH = 2.6;
+const STEPS_PER_DASH_PERIOD = 7;
 // Multiples of these two ratios (the R2 sequence) cover a rectangle evenly, without visible rows.
 const SEED_RATIO_X = 0.7548776662;
 const SEED_RATIO_Y = 0.569840291;
 
-export type Streamline = GeoJSON.Feature<GeoJSON.LineString, { speedKmh: number }>;
+export type Streamline = GeoJSON.Feature<GeoJSON.LineString, { speedKmh: number; lineWidth: number }>;
+
+interface TracedPath {
+  coordinates: LonLat[];
+  meanSpeedKmh: number;
+}
 
 /** Four decimals are finer than a point at the highest zoom, and halve the JSON that crosses to the native map. */
 function roundDegrees(degrees: number): number {
@@ -29,37 +36,51 @@ function roundDegrees(degrees: number): number {
 }
 
 /** Mercator preserves angles, so the wind's direction needs no correction for latitude. */
-function traceStreamline(grid: WindGrid, seed: MercatorPoint, stepLength: number, positionCount: number): Streamline[] {
+function tracePath(grid: WindGrid, seed: MercatorPoint, stepLength: number, stepCount: number): TracedPath {
   const coordinates: LonLat[] = [];
   const point = { ...seed };
+  let direction = { x: 0, y: 0 };
   let speedSumKmh = 0;
-  while (coordinates.length < positionCount && point.y >= 0 && point.y <= 1) {
+  while (coordinates.length <= stepCount && point.y >= 0 && point.y <= 1) {
     const position = unprojectFromMercator(point);
     const { eastwardKmh, northwardKmh, speedKmh } = sampleWind(grid, position);
-    if (speedKmh < CALM_SPEED_KMH) break;
+    // Where winds meet head on, the line would zigzag across the boundary.
+    const isReversing = direction.x * eastwardKmh - direction.y * northwardKmh < 0;
+    if (speedKmh < CALM_SPEED_KMH || isReversing) break;
     coordinates.push([roundDegrees(position.lon), roundDegrees(position.lat)]);
     speedSumKmh += speedKmh;
-    point.x += (stepLength * eastwardKmh) / speedKmh;
-    point.y -= (stepLength * northwardKmh) / speedKmh;
+    direction = { x: eastwardKmh / speedKmh, y: -northwardKmh / speedKmh };
+    point.x += stepLength * direction.x;
+    point.y += stepLength * direction.y;
   }
-  if (coordinates.length < 2) return [];
-  const properties = { speedKmh: Math.round(speedSumKmh / coordinates.length) };
-  return [{ type: 'Feature', properties, geometry: { type: 'LineString', coordinates } }];
+  return { coordinates, meanSpeedKmh: speedSumKmh / coordinates.length };
 }
 
-/** Each line runs downwind. Longitudes continue past ±180, so no line jumps across the world. */
-export function buildStreamlines(grid: WindGrid, viewport: Viewport): Streamline[] {
-  const { left, top, right, bottom } = computeViewportBox({
-    ...viewport,
-    width: viewport.width + 2 * MARGIN_POINTS,
-    height: viewport.height + 2 * MARGIN_POINTS,
-  });
-  const stepLength = STEP_POINTS / computeWorldSize(viewport.zoom);
-  const seeds = Array.from({ length: STREAMLINE_COUNT }, (_, index) => ({
+function listSeeds(viewport: Viewport): MercatorPoint[] {
+  const width = viewport.width + 2 * MARGIN_POINTS;
+  const height = viewport.height + 2 * MARGIN_POINTS;
+  const { left, top, right, bottom } = computeViewportBox({ ...viewport, width, height });
+  // Lines lengthen between whole zoom levels, so fewer fill the screen.
+  const lineCount = (width * height) / SQUARE_POINTS_PER_LINE / 2 ** (viewport.zoom % 1);
+  return Array.from({ length: Math.min(MAX_LINE_COUNT, lineCount) }, (_, index) => ({
     x: left + ((index * SEED_RATIO_X) % 1) * (right - left),
     y: top + ((index * SEED_RATIO_Y) % 1) * (bottom - top),
   }));
-  return seeds.flatMap((seed, index) =>
-    traceStreamline(grid, seed, stepLength, MIN_POSITION_COUNT + (index % POSITION_COUNT_VARIANTS)),
-  );
+}
+
+/** Each line runs downwind. Longitudes continue past ±180, so no line jumps across the world. */
+export function buildStreamlines(grid: WindGrid, viewport: Viewport, maxSpeedKmh: number): Streamline[] {
+  // MapLibre lays dashes out at the whole zoom level and scales them with the map.
+  const stepLengthPerLineWidth = DASH_PERIOD / STEPS_PER_DASH_PERIOD / computeWorldSize(Math.floor(viewport.zoom));
+
+  return listSeeds(viewport).flatMap((seed, index): Streamline[] => {
+    const speedFraction = Math.min(1, sampleWind(grid, unprojectFromMercator(seed)).speedKmh / maxSpeedKmh);
+    const lineWidth = MIN_LINE_WIDTH + speedFraction * (MAX_LINE_WIDTH - MIN_LINE_WIDTH);
+    // In whole dash periods one particle enters as another leaves. Any other length makes the layer pulse.
+    const stepCount = STEPS_PER_DASH_PERIOD * (1 + (index % 2));
+    const { coordinates, meanSpeedKmh } = tracePath(grid, seed, stepLengthPerLineWidth * lineWidth, stepCount);
+    if (coordinates.length < 2) return [];
+    const properties = { speedKmh: Math.round(meanSpeedKmh), lineWidth };
+    return [{ type: 'Feature', properties, geometry: { type: 'LineString', coordinates } }];
+  });
 }

@@ -36,12 +36,19 @@ test('forecast days', async ({ page }) => {
   await captureScreen(page, 'forecast-days');
 });
 
-for (const weather of ['dry', 'possible', 'raining', 'snowing'] as const) {
+const WEATHER_LOCATIONS = [
+  ['dry', { lat: 39.74, lon: -104.99 }],
+  ['possible', { lat: 39.74, lon: -104.99 }],
+  ['raining', { lat: 45, lon: -86.5 }],
+  ['snowing', { lat: 46.3, lon: -110.5 }],
+] as const;
+
+for (const [weather, coordinates] of WEATHER_LOCATIONS) {
   test(`forecast when ${weather}`, async ({ page }) => {
     await stubNextHour(page, weather);
     await openApp(page, {
       path,
-      coordinates: weather === 'snowing' ? { lat: 46.3, lon: -110.5 } : { lat: 31, lon: 121 },
+      coordinates,
     });
     await expect(page.getByText('Today')).toBeVisible();
     await captureScreen(page, `forecast-${weather}`);

@@ -5,8 +5,8 @@ import { test } from '@/tests/browser/support/test';
 import { captureScreen } from './captureScreen';
 
 test('surface winds', async ({ page }) => {
-  await openApp(page, { layerPrefs: { enabled: { winds: true }, loopMinutes: 30 } });
-  await moveCamera(page, { center: { lat: 39, lon: -96 }, zoom: 3.6 });
+  await openApp(page, { layerPrefs: { enabled: { radar: false, warnings: false, winds: true } } });
+  await moveCamera(page, { center: { lat: 36, lon: -85 }, zoom: 2.6 });
   await captureScreen(page, 'winds-surface');
 });
 

@@ -67,7 +67,7 @@ export function useLocalForecast(location: Coordinates): LocalForecast {
     nextHour: buildNextHour(minuteQuery.data, minuteQuery.errorCode, now),
     forecast,
     errorCode: data?.days.length === 0 ? 'forecast_unavailable' : errorCode,
-    staleNote: isStale ? `Couldn’t update. Showing the forecast from ${formatAge(data.updatedAt, now)}.` : undefined,
+    staleNote: isStale ? `Couldn’t update. Forecast from ${formatAge(data.updatedAt, now)}.` : undefined,
     refetch: () => Promise.all([forecastQuery.refetch(), minuteQuery.refetch()]),
   };
 }

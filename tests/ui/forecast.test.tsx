@@ -177,7 +177,7 @@ describe('the Forecast tab', () => {
 
     await renderApp({ path, services: createFakeServices(createFakeCoreServices({ files })) });
 
-    expect(screen.getByText(/Showing the forecast from 2 h ago/)).toBeOnTheScreen();
+    expect(screen.getByText(/Forecast from 2 h ago/)).toBeOnTheScreen();
     expect(listItems('Daily forecast')).toHaveLength(10);
   });
 

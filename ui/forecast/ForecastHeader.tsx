@@ -44,7 +44,9 @@ export function ForecastHeader({ location, current, isLoading, onChooseLocation 
             <AppText variant="title" numberOfLines={2} style={styles.shrinking}>
               {name}
             </AppText>
-            <CaretDownIcon size={16} weight="bold" color={colors.secondaryText} />
+            <View>
+              <CaretDownIcon size={16} weight="bold" color={colors.secondaryText} />
+            </View>
           </View>
           {current && <AppText variant="row">{formatCondition(current.condition, current.isDaytime)}</AppText>}
           {isLoading && <Skeleton width={110} height={18} />}

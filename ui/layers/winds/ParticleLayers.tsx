@@ -18,7 +18,7 @@ const DASHES = [
   { length: 3, opacity: 0.9 },
 ];
 // The still picture under reduced motion shows each particle whole.
-const INITIAL_PHASE = 24;
+const INITIAL_PHASE = 16;
 
 function useDashPhase(isVisible: boolean): number {
   const [phase, setPhase] = useState(INITIAL_PHASE);
@@ -55,7 +55,7 @@ export function ParticleLayers({ level, opacity, source }: ParticleLayersProps):
       beforeId={MAP_LEVELS.winds}
       paint={{
         'line-color': color,
-        'line-width': 1.6,
+        'line-width': ['get', 'lineWidth'],
         'line-opacity': dash.opacity * opacity,
         'line-dasharray': buildDashArray(dash.length, phase),
         'line-dasharray-transition': { duration: 0, delay: 0 },

@@ -6,6 +6,7 @@ import { useMapViewport } from '@/state/mainMap';
 import { useMapComponents } from '@/state/services';
 import type { MapContentProps } from '@/ui/layers/layerDefinition';
 
+import { WIND_LEVELS } from './levels';
 import { ParticleLayers } from './ParticleLayers';
 import { useWindsQuery } from './source';
 
@@ -15,10 +16,11 @@ export function WindStreamlines({ opacity }: MapContentProps): ReactNode {
   const viewport = useMapViewport();
   const grid = useMemo(() => field && decodeWindField(field), [field]);
   // The source passes a string on as it is, whereas it would serialize an object on every render.
-  const geoJson = useMemo(
-    () => grid && viewport && JSON.stringify({ type: 'FeatureCollection', features: buildStreamlines(grid, viewport) }),
-    [grid, viewport],
-  );
+  const geoJson = useMemo(() => {
+    if (!field || !grid || !viewport) return undefined;
+    const features = buildStreamlines(grid, viewport, WIND_LEVELS[field.level].maxSpeedKmh);
+    return JSON.stringify({ type: 'FeatureCollection', features });
+  }, [field, grid, viewport]);
 
   if (!field || !geoJson) return null;
   return (

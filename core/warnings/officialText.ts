@@ -6,7 +6,7 @@ export interface OfficialParagraph {
 
 // A blank line, or a line that starts a bullet ("* ", "- ") or a forecast period (".TONIGHT...").
 const PARAGRAPH_BREAK = /\n\s*\n|\n(?=\s*[*-] |\.[A-Z][A-Z ]*\.{3})/;
-const LABELLED_PARAGRAPH = /^\.?([A-Z][A-Z /]{1,34})\.{3}(.*)$/;
+const LABELED_PARAGRAPH = /^\.?([A-Z][A-Z /]{1,34})\.{3}(.*)$/;
 
 /** NWS wraps its bulletins for teletypes. This joins the lines, so that they wrap to the screen, and keeps every word. */
 export function parseOfficialText(text: string): OfficialParagraph[] {
@@ -15,7 +15,7 @@ export function parseOfficialText(text: string): OfficialParagraph[] {
     .map((lines) => lines.replace(/\s+/g, ' ').trim().replace(/^\* /, '').replace(/^- /, '• '))
     .filter(Boolean)
     .map((paragraph) => {
-      const [, label, body = paragraph] = LABELLED_PARAGRAPH.exec(paragraph) ?? [];
+      const [, label, body = paragraph] = LABELED_PARAGRAPH.exec(paragraph) ?? [];
       return { label, text: body.trim() };
     });
 }

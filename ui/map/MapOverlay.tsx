@@ -15,7 +15,7 @@ import { AdBanner } from '@/ui/premium/AdBanner';
 
 import { MapAttribution } from './MapAttribution';
 import { MapControls } from './MapControls';
-import { RecentreButton } from './RecentreButton';
+import { RecenterButton } from './RecenterButton';
 
 const PANEL_GAP = 8;
 
@@ -44,7 +44,7 @@ export function MapOverlay({ isRadarEnabled }: { isRadarEnabled: boolean }): Rea
             <AdBanner />
             <MapAttribution hasRadarMosaic={isRadarEnabled} />
           </View>
-          <RecentreButton />
+          <RecenterButton />
         </View>
         <LegendPanel />
         {isRadarEnabled && <PlaybackPanel />}

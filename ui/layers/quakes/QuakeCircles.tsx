@@ -18,7 +18,7 @@ import { buildAgeExpression, buildFilterExpression, QUAKE_LABEL_COLOR, RADIUS_BY
 import { useQuakes } from './useQuakes';
 
 // Smaller circles cannot hold their label.
-const MIN_LABELLED_MAGNITUDE = 5;
+const MIN_LABELED_MAGNITUDE = 5;
 
 interface QuakeSourceProps extends MapContentProps {
   id: string;
@@ -72,11 +72,11 @@ function QuakeSource({ id, quakes, filter, opacity }: QuakeSourceProps): ReactNo
         id={`${id}-label`}
         type="symbol"
         beforeId={MAP_LEVELS.points}
-        filter={buildFilterExpression({ ...filter, minMag: Math.max(filter.minMag, MIN_LABELLED_MAGNITUDE) }, now)}
+        filter={buildFilterExpression({ ...filter, minMag: Math.max(filter.minMag, MIN_LABELED_MAGNITUDE) }, now)}
         layout={{
           'text-field': ['get', 'label'],
           'text-font': MAP_FONTS.semiBold,
-          'text-size': ['interpolate', ['linear'], ['get', 'mag'], MIN_LABELLED_MAGNITUDE, 10.5, 9, 20],
+          'text-size': ['interpolate', ['linear'], ['get', 'mag'], MIN_LABELED_MAGNITUDE, 10.5, 9, 20],
           'symbol-sort-key': ['*', -1, ['get', 'mag']],
         }}
         paint={{ 'text-color': QUAKE_LABEL_COLOR, 'text-opacity': opacity }}

@@ -7,12 +7,12 @@ import { useShowToast } from '@/state/toast';
 import { FloatingPanel } from '@/ui/common/FloatingPanel';
 import { IconButton } from '@/ui/common/IconButton';
 
-export function RecentreButton(): ReactNode {
+export function RecenterButton(): ReactNode {
   const { status, requestPermission } = useDeviceLocation();
   const { location, selectPlace, selectDeviceLocation } = useSelectedLocation();
   const showToast = useShowToast();
 
-  const recentreMap = (): void => {
+  const recenterMap = (): void => {
     if (status === 'located') selectDeviceLocation();
     else if (location) selectPlace(location);
     else if (status === 'denied') void requestPermission();
@@ -21,7 +21,7 @@ export function RecentreButton(): ReactNode {
 
   return (
     <FloatingPanel>
-      <IconButton label="Recenter map" icon={CrosshairIcon} onPress={recentreMap} />
+      <IconButton label="Recenter map" icon={CrosshairIcon} onPress={recenterMap} />
     </FloatingPanel>
   );
 }

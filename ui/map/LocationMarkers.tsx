@@ -8,6 +8,7 @@ import { useTheme } from '@/theme';
 
 import locationDotImage from './images/location-dot.png';
 import selectedPlaceImage from './images/selected-place.png';
+import { NO_ICON_PADDING } from './style/expressions';
 import { MAP_LEVELS } from './style/levels';
 
 const IMAGES = { 'location-dot': locationDotImage, 'selected-place': selectedPlaceImage };
@@ -35,7 +36,7 @@ export function LocationMarkers(): ReactNode {
             id="location-dot"
             type="symbol"
             beforeId={MAP_LEVELS.markers}
-            layout={{ 'icon-image': 'location-dot', 'icon-allow-overlap': true, 'icon-padding': 0 }}
+            layout={{ 'icon-image': 'location-dot', 'icon-allow-overlap': true, 'icon-padding': NO_ICON_PADDING }}
           />
         </GeoJSONSource>
       )}

@@ -8,6 +8,7 @@ import { convertToLonLat } from '@/core/geo/coordinates';
 import { useMapComponents } from '@/state/services';
 import type { MapContentProps } from '@/ui/layers/layerDefinition';
 import type { FeatureReference } from '@/ui/map/mapPress';
+import { NO_ICON_PADDING } from '@/ui/map/style/expressions';
 import { MAP_LEVELS } from '@/ui/map/style/levels';
 import { useLabelPaint } from '@/ui/map/useLabelPaint';
 
@@ -51,7 +52,7 @@ export const AirportMarkers = memo(function AirportMarkers({
             'icon-image': ['get', 'image'],
             'icon-size': ['interpolate', ['linear'], ['zoom'], MIN_AIRPORT_ZOOM, 0.8, MIN_LABEL_ZOOM, 1],
             'icon-allow-overlap': true,
-            'icon-padding': 0,
+            'icon-padding': NO_ICON_PADDING,
             'text-field': ['step', ['zoom'], '', MIN_LABEL_ZOOM, ['get', 'title']],
             'text-font': MAP_FONTS.semiBold,
             'text-size': 10,

@@ -48,5 +48,7 @@ export function buildAgeExpression(property: 'color' | 'opacity', now: number): 
 }
 
 export function buildFilterExpression(filter: QuakeFilter, now: number): ExpressionSpecification {
-  return ['all', ['>=', ['get', 'mag'], filter.minMag], ['>=', ['get', 'time'], computeEarliestTime(filter, now)]];
+  const isTooOld: ExpressionSpecification = ['<', ['get', 'time'], computeEarliestTime(filter, now)];
+  // iOS converts `all` with two inclusive comparisons to a range of the first property, which drops the second.
+  return ['all', ['>=', ['get', 'mag'], filter.minMag], ['!', isTooOld]];
 }

@@ -13,3 +13,6 @@ export function interpolateByZoom(valueByZoom: Record<number, number>): Expressi
   const stops = Object.entries(valueByZoom).flatMap(([zoom, value]) => [Number(zoom), value]);
   return ['interpolate', ['linear'], ['zoom'], ...stops];
 }
+
+/** An array, because MapLibre React Native crashes on Android when `icon-padding` is a number. */
+export const NO_ICON_PADDING = [0];

@@ -13,8 +13,8 @@ export const KM_PER_MILE = 1.609344;
 const MM_PER_INCH = 25.4;
 
 export function formatInteger(value: number): string {
-  // Adding 0 turns -0 into 0.
-  return (Math.round(value) + 0).toLocaleString('en-US');
+  // On Hermes, toLocaleString builds a native formatter for each call, and a month of earthquakes makes thousands.
+  return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 export function formatTemperature(temperatureC: number, units: Units): string {

@@ -1,4 +1,11 @@
-import { formatCompassPoint, formatDistance, formatPrecipitation, formatSpeed, formatTemperature } from '@/core/units';
+import {
+  formatCompassPoint,
+  formatDistance,
+  formatInteger,
+  formatPrecipitation,
+  formatSpeed,
+  formatTemperature,
+} from '@/core/units';
 
 const METRIC = { temperatureUnit: 'celsius', speedUnit: 'kmh', precipitationUnit: 'mm' } as const;
 const IMPERIAL = { temperatureUnit: 'fahrenheit', speedUnit: 'mph', precipitationUnit: 'in' } as const;
@@ -22,4 +29,13 @@ it.each([
   [-90, 'W'],
 ])('names a bearing of %d as %s', (bearing, expected) => {
   expect(formatCompassPoint(bearing)).toBe(expected);
+});
+
+it.each([
+  [-0.2, '0'],
+  [-412, '-412'],
+  [999.6, '1,000'],
+  [1_234_567, '1,234,567'],
+])('writes %d as the integer %s', (value, expected) => {
+  expect(formatInteger(value)).toBe(expected);
 });

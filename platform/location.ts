@@ -1,13 +1,16 @@
 import * as Location from 'expo-location';
 
 import type { Fix, LocationService } from '@/core/location/locationService';
+import { SECOND_MS } from '@/core/time';
 
 import { convertPermission } from './permissions';
 
-// A radar pixel is about 1 km wide, so finer updates would only cost battery.
 const WATCH_OPTIONS: Location.LocationOptions = {
+  // A radar pixel is about 1 km wide, so GPS would only cost battery.
   accuracy: Location.Accuracy.Balanced,
-  distanceInterval: 250,
+  // With a minimum distance, a stationary phone would report one fix, and that can be an old one from the cache.
+  distanceInterval: 0,
+  timeInterval: 10 * SECOND_MS,
   // Android's dialog backgrounds the app, and returning restarts the watch, which would show the dialog again.
   mayShowUserSettingsDialog: false,
 };

@@ -1,3 +1,5 @@
+import { distance } from '@turf/distance';
+
 export interface Coordinates {
   lat: number;
   lon: number;
@@ -10,6 +12,10 @@ export type Bounds = [west: number, south: number, east: number, north: number];
 
 export function convertToLonLat({ lat, lon }: Coordinates): LonLat {
   return [lon, lat];
+}
+
+export function computeDistanceKm(start: Coordinates, end: Coordinates): number {
+  return distance(convertToLonLat(start), convertToLonLat(end));
 }
 
 export function wrapLongitude(lon: number): number {

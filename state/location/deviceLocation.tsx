@@ -1,6 +1,7 @@
 import { createContext, useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { Fix } from '@/core/location/locationService';
+import { selectFix } from '@/core/location/selectFix';
 import type { PermissionState } from '@/core/permissions';
 import { SECOND_MS } from '@/core/time';
 import { useIsAppActive } from '@/state/activity';
@@ -38,8 +39,9 @@ export function DeviceLocationProvider({ children }: PropsWithChildren): ReactNo
   useEffect(() => {
     if (permission !== 'granted' || !isAppActive) return;
     const markFailed = (): void => setHasFailed(true);
-    location.getLastKnownFix().then((lastFix) => setFix((currentFix) => currentFix ?? lastFix), markFailed);
-    const stopWatching = location.watchFixes(setFix, markFailed);
+    const updateFix = (newFix: Fix | null): void => setFix((currentFix) => selectFix(currentFix, newFix));
+    location.getLastKnownFix().then(updateFix, markFailed);
+    const stopWatching = location.watchFixes(updateFix, markFailed);
     const timer = setTimeout(markFailed, FIRST_FIX_TIMEOUT_MS);
     return () => {
       stopWatching();

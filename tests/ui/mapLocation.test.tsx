@@ -1,7 +1,8 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { NativeModules } from 'react-native';
 
 import { LAST_CHOSEN_PLACE } from '@/core/location/chosenPlace';
+import { FIX_RENEWAL_INTERVAL_MS } from '@/core/location/selectFix';
 import { MAP_STYLE } from '@/core/preferences';
 import { SECOND_MS } from '@/core/time';
 import { HOME_COORDINATES } from '@/dev/fakes/location';
@@ -70,7 +71,17 @@ it('does not follow the phone after the user has panned', async () => {
   expect(setStop).not.toHaveBeenCalled();
 });
 
-it('recentres after a pan', async () => {
+it('does not move the camera for a fix that arrives during a pan', async () => {
+  const { location } = await renderApp();
+  fireEvent(screen.getByTestId('map'), 'regionWillChange', { nativeEvent: { userInteraction: true } });
+
+  act(() => location.emitFix({ lat: 39.1, lon: -95.6 }));
+  await advanceTime();
+
+  expect(setStop).not.toHaveBeenCalled();
+});
+
+it('recenters after a pan', async () => {
   await renderApp();
   await dragMap({ center: DENVER, zoom: 6 });
 
@@ -93,4 +104,19 @@ it('uploads the fix', async () => {
   const { http } = await renderApp();
 
   expect(http.listRequests('PUT /devices/me/location')[0]?.body).toMatchObject(HOME_COORDINATES);
+});
+
+it.each([
+  ['ignores a recent', SECOND_MS, 0],
+  ['uploads a later', FIX_RENEWAL_INTERVAL_MS, 1],
+])('%s fix at the same position', async (_, delayMs, expectedCount) => {
+  const { http, location } = await renderApp({ layerPrefs: { enabled: { radar: false } } });
+  http.setHandler('PUT /devices/me/location', () => ({ status: 204 }));
+  await advanceTime(delayMs);
+  const initialCount = http.listRequests('PUT /devices/me/location').length;
+
+  act(() => location.emitFix(HOME_COORDINATES));
+  await advanceTime();
+
+  expect(http.listRequests('PUT /devices/me/location')).toHaveLength(initialCount + expectedCount);
 });

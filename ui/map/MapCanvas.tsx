@@ -22,13 +22,15 @@ export interface MapGestureProps extends PropsWithChildren {
   maxZoom?: number;
   onPress?(press: MapPress): void;
   onLongPress?(coordinates: Coordinates): void;
+  /** Called when the user starts and stops moving the camera. */
+  onUserMove?(): void;
 }
 
 interface MapCanvasProps extends MapGestureProps {
   currentPosition: CameraPosition;
   /** The camera moves when this changes. */
   targetPosition: CameraPosition;
-  onPositionChange(position: CameraPosition, isUserMove: boolean): void;
+  onPositionChange(position: CameraPosition): void;
 }
 
 /** One MapLibre instance with one style. */
@@ -40,6 +42,7 @@ export function MapCanvas({
   onPositionChange,
   onPress,
   onLongPress,
+  onUserMove,
   children,
 }: MapCanvasProps): ReactNode {
   const { Map, Camera } = useMapComponents();
@@ -62,15 +65,18 @@ export function MapCanvas({
 
   const handleRegionChange = ({ center, zoom, userInteraction }: ViewStateChangeEvent): void => {
     // Before it has loaded, the native map reports its default camera at 0, 0.
-    if (isLoaded) onPositionChange({ center: convertMapPosition(center), zoom }, userInteraction);
+    if (isLoaded) onPositionChange({ center: convertMapPosition(center), zoom });
+    if (userInteraction) onUserMove?.();
   };
 
   const handlePress = async (event: PressEvent): Promise<void> => {
     if (!mapRef.current || !onPress) return;
     const { hasCluster, ...press } = await queryMapPress(mapRef.current, event);
     if (!hasCluster) return onPress(press);
-    onPositionChange(currentPosition, true);
-    cameraRef.current?.easeTo({ center: event.lngLat, zoom: currentPosition.zoom + CLUSTER_ZOOM_STEP, duration });
+    onUserMove?.();
+    // iOS ignores a center beyond ±180°, so this uses the wrapped coordinates.
+    const center = convertToLonLat(press.coordinates);
+    cameraRef.current?.easeTo({ center, zoom: currentPosition.zoom + CLUSTER_ZOOM_STEP, duration });
   };
 
   return (
@@ -93,8 +99,10 @@ export function MapCanvas({
       // A surface view ignores its parent's rounded corners and lags behind a scrolling screen.
       androidView={isInteractive ? 'surface' : 'texture'}
       onDidFinishLoadingStyle={() => setIsLoaded(true)}
+      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onUserMove?.()}
       onRegionDidChange={({ nativeEvent }) => handleRegionChange(nativeEvent)}
-      onPress={({ nativeEvent }) => void handlePress(nativeEvent)}
+      // The query rejects if the map unmounts before it answers.
+      onPress={({ nativeEvent }) => void handlePress(nativeEvent).catch(console.warn)}
       onLongPress={({ nativeEvent }) => onLongPress?.(convertMapPosition(nativeEvent.lngLat))}
     >
       <Camera

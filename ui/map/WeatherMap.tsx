@@ -12,7 +12,6 @@ interface WeatherMapProps extends MapGestureProps {
   /** The camera moves whenever this is a new object, so memoize it. Null delays the first render of the map. */
   target: CameraTarget | null;
   onViewportChange?(viewport: Viewport): void;
-  onUserMove?(): void;
 }
 
 interface CameraState {
@@ -22,7 +21,7 @@ interface CameraState {
 }
 
 /** The base map, filling its parent. `children` are MapLibre sources and layers. Show `MapAttribution` over it. */
-export function WeatherMap({ target, onViewportChange, onUserMove, ...canvasProps }: WeatherMapProps): ReactNode {
+export function WeatherMap({ target, onViewportChange, ...canvasProps }: WeatherMapProps): ReactNode {
   const { scheme } = useTheme();
   const [layout, setLayout] = useState<LayoutRectangle>();
   const [camera, setCamera] = useState<CameraState>();
@@ -37,11 +36,6 @@ export function WeatherMap({ target, onViewportChange, onUserMove, ...canvasProp
   useEffect(() => {
     if (currentPosition && layout) reportViewport({ ...currentPosition, width: layout.width, height: layout.height });
   }, [currentPosition, layout]);
-
-  const handlePositionChange = (position: CameraPosition, isUserMove: boolean): void => {
-    setCamera((state) => state && { ...state, currentPosition: position });
-    if (isUserMove) onUserMove?.();
-  };
 
   // A hidden tab can report an empty layout.
   const handleLayout = (newLayout: LayoutRectangle): void => {
@@ -61,7 +55,7 @@ export function WeatherMap({ target, onViewportChange, onUserMove, ...canvasProp
           key={scheme}
           currentPosition={camera.currentPosition}
           targetPosition={camera.targetPosition}
-          onPositionChange={handlePositionChange}
+          onPositionChange={(position) => setCamera((state) => state && { ...state, currentPosition: position })}
         />
       )}
     </View>

@@ -1,8 +1,7 @@
-import distance from '@turf/distance';
 import type { ReactNode } from 'react';
 
 import type { StormSummary } from '@/core/api/generated';
-import { convertToLonLat } from '@/core/geo/coordinates';
+import { computeDistanceKm } from '@/core/geo/coordinates';
 import { formatMovement, formatStormPosition, formatStormPressure, TEXT_BY_BASIN } from '@/core/storms/stormText';
 import { formatDistance } from '@/core/units';
 import { useLocale } from '@/state/locale';
@@ -21,7 +20,7 @@ export function StormStats({ storm }: { storm: StormSummary }): ReactNode {
   if (fix) {
     stats.push({
       label: 'From you',
-      value: formatDistance(distance(convertToLonLat(fix), convertToLonLat(storm)), locale),
+      value: formatDistance(computeDistanceKm(fix, storm), locale),
     });
   }
   return (

@@ -1,6 +1,4 @@
-import { distance } from '@turf/distance';
-
-import { convertToLonLat, type Coordinates } from '@/core/geo/coordinates';
+import { computeDistanceKm, type Coordinates } from '@/core/geo/coordinates';
 import { formatDistance } from '@/core/units';
 import { useLocale } from '@/state/locale';
 import { useSelectedLocation } from '@/state/location/selectedLocation';
@@ -14,7 +12,7 @@ export function useDistanceStats(target: Coordinates | undefined): Stat[] {
   return [
     {
       label: `Distance from ${location.name ?? (location.isDeviceLocation ? 'you' : 'the pin')}`,
-      value: formatDistance(distance(convertToLonLat(location), convertToLonLat(target)), locale),
+      value: formatDistance(computeDistanceKm(location, target), locale),
     },
   ];
 }

@@ -8,7 +8,7 @@ import { selectLoopFrames } from './timeline';
 
 // After a camera move, older frames wait for the camera to rest and leave requests for the next moves.
 export const HISTORY_IDLE_DELAY_MS = 2 * SECOND_MS;
-export const RESERVED_REQUEST_COUNT = 20;
+const RESERVED_REQUEST_COUNT = 20;
 // One failure can be a missing frame. More in a row mean that the provider or the network is down.
 const MAX_CONSECUTIVE_FAILURES = 3;
 

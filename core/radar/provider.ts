@@ -1,9 +1,9 @@
-import type { AxiosInstance } from 'axios';
+import type { AxiosInstance, AxiosResponse } from 'axios';
 import { z } from 'zod';
 
 import type { AppConfig } from '@/core/config';
 import { validatePng } from '@/core/png';
-import { DAY_MS, SECOND_MS } from '@/core/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 
 export interface RadarFrame {
   time: number;
@@ -15,6 +15,8 @@ export interface RadarIndex {
   frames: RadarFrame[];
   /** Opaque where no radar reaches. Its `time` is the current day, so it is downloaded once a day. */
   coverageMask: RadarFrame;
+  /** The provider's clock minus the phone's, truncated to whole minutes. */
+  clockOffsetMs: number;
 }
 
 export interface RadarProvider {
@@ -27,13 +29,20 @@ const indexSchema = z.object({
   radar: z.object({ past: z.array(z.object({ time: z.int().positive(), path: z.string().startsWith('/') })).min(1) }),
 });
 
+/** 0 without a valid Date header. Age is the time that the response has spent in a cache. */
+function computeClockOffsetMs({ date, age = 0 }: AxiosResponse['headers']): number {
+  const providerTime = Date.parse(String(date)) + Number(age) * SECOND_MS;
+  return Math.trunc((providerTime - Date.now()) / MINUTE_MS) * MINUTE_MS || 0;
+}
+
 export function createRainViewerProvider(
   http: AxiosInstance,
   { radarIndexUrl, radarTileSize }: Pick<AppConfig, 'radarIndexUrl' | 'radarTileSize'>,
 ): RadarProvider {
   return {
     async fetchIndex(signal) {
-      const { host, radar } = indexSchema.parse((await http.get<unknown>(radarIndexUrl, { signal })).data);
+      const { data, headers } = await http.get<unknown>(radarIndexUrl, { signal });
+      const { host, radar } = indexSchema.parse(data);
       const tilePath = `${radarTileSize}/{z}/{x}/{y}`;
       return {
         frames: radar.past
@@ -46,6 +55,7 @@ export function createRainViewerProvider(
           time: Math.floor(Date.now() / DAY_MS) * DAY_MS,
           tileUrlTemplate: `${host}/v2/coverage/0/${tilePath}/0/0_0.png`,
         },
+        clockOffsetMs: computeClockOffsetMs(headers),
       };
     },
 

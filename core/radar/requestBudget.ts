@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@/core/time';
 import { waitForDelay } from '@/core/waitForDelay';
 
 // The provider allows 100 a minute. The margin is for the index and for requests that arrive late.
-export const MAX_TILE_REQUESTS_PER_MINUTE = 96;
+const MAX_TILE_REQUESTS_PER_MINUTE = 96;
 
 /** Keeps tile requests within the provider's limit over a sliding minute. */
 export class RequestBudget {

@@ -28,6 +28,8 @@ export interface RadarLoop {
   isViewCovered: boolean;
   /** Offline, or the provider is slow or refusing: newer frames may exist than those shown. */
   isInterrupted: boolean;
+  /** The index or the view's newest frame is loading, and is not yet slow. */
+  isUpdating: boolean;
   forecastErrorCode: string | undefined;
   retryDownload(): void;
 }
@@ -51,7 +53,7 @@ export function RadarLoopProvider({ isEnabled, children }: PropsWithChildren<{ i
   // The camera moves when the fix arrives, so the view before it gets only the newest frame.
   const downloadMinutes = useDeviceLocation().status === 'locating' ? 0 : loopMinutes;
 
-  const { newestFrameTime, isIndexUnreachable, hasAttemptEnded, retryDownload } = useLoopDownload(
+  const { newestFrameTime, isIndexLoading, isIndexUnreachable, hasAttemptEnded, retryDownload } = useLoopDownload(
     viewport,
     downloadMinutes,
     isActive,
@@ -72,10 +74,11 @@ export function RadarLoopProvider({ isEnabled, children }: PropsWithChildren<{ i
     [readyFrames],
   );
 
-  const isBehind = !isViewCovered || (frames.at(-1)?.time ?? 0) < (newestFrameTime ?? Infinity);
+  const latestTime = steps.find(({ kind }) => kind === 'latest')?.time;
+  const isBehind = isIndexLoading || !isViewCovered || (latestTime ?? 0) < (newestFrameTime ?? Infinity);
   const isSlow = useSustainedFlag(isActive && isBehind, SLOW_PROVIDER_DELAY_MS);
   const isInterrupted = !isOnline || isIndexUnreachable || isSlow || (hasAttemptEnded && !isViewCovered);
-  const latestTime = steps.find(({ kind }) => kind === 'latest')?.time;
+  const isUpdating = isBehind && !isInterrupted;
 
   const loop = useMemo(
     () => ({
@@ -85,10 +88,21 @@ export function RadarLoopProvider({ isEnabled, children }: PropsWithChildren<{ i
       latestTime,
       isViewCovered,
       isInterrupted,
+      isUpdating,
       forecastErrorCode,
       retryDownload,
     }),
-    [steps, mountedFrames, coverageMask, latestTime, isViewCovered, isInterrupted, forecastErrorCode, retryDownload],
+    [
+      steps,
+      mountedFrames,
+      coverageMask,
+      latestTime,
+      isViewCovered,
+      isInterrupted,
+      isUpdating,
+      forecastErrorCode,
+      retryDownload,
+    ],
   );
   return <RadarLoopContext value={loop}>{children}</RadarLoopContext>;
 }

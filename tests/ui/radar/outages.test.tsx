@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { MINUTE_MS, SECOND_MS } from '@/core/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 import { createFakeCoreServices } from '@/dev/fakes/coreServices';
 import type { FakeResponse } from '@/dev/fakes/http';
 import { HOME_COORDINATES } from '@/dev/fakes/location';
@@ -75,4 +75,58 @@ it('says that radar is missing from part of a view whose tiles failed', async ()
   await advanceTime(5 * SECOND_MS);
 
   expect(screen.getByText('Radar partly missing')).toBeOnTheScreen();
+});
+
+it('says that the radar is updating while the tiles of a new view are slow', async () => {
+  const { http } = await renderApp();
+  http.setHandler(RADAR_TILE_ROUTE, () => new Promise(() => {}));
+
+  await dragMap({ center: HOME_COORDINATES, zoom: 5.5 });
+  await advanceTime(SECOND_MS);
+
+  expect(screen.getByText('Updating radar…')).toBeOnTheScreen();
+});
+
+async function returnToSlowProvider(absenceMs: number) {
+  const { http } = await renderApp();
+  await pressControl('tab', 'Settings');
+  await advanceTime(absenceMs);
+  http.setHandler(RADAR_INDEX_ROUTE, () => new Promise(() => {}));
+  await pressControl('tab', 'Map');
+}
+
+it('does not call the radar delayed while it is still updating after an absence', async () => {
+  await returnToSlowProvider(30 * MINUTE_MS);
+
+  expect(screen.getByText(/^Updating radar|^Radar delayed/)).toHaveTextContent('Updating radar…');
+});
+
+it('stamps the radar when the index is slow on return to the map', async () => {
+  await returnToSlowProvider(10 * MINUTE_MS);
+
+  await advanceTime(5 * SECOND_MS);
+
+  expect(screen.getByText(DATA_STAMP)).toBeOnTheScreen();
+});
+
+it("gives the frame's true age when the phone's clock is an hour ahead", async () => {
+  const services = createFakeServices();
+  const providerTime = START_TIME - HOUR_MS;
+  jest.spyOn(services.http.instance, 'get').mockResolvedValueOnce({
+    data: buildRadarIndexBody(listFrameTimes(providerTime)),
+    headers: { date: new Date(providerTime).toUTCString() },
+  });
+
+  await renderApp({ services });
+
+  expect(screen.getByText('Latest · 2 min ago')).toBeOnTheScreen();
+});
+
+it('downloads the loop when the cache cannot be listed', async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.files, 'listFiles').mockRejectedValue(new Error('EIO'));
+
+  await renderApp({ services });
+
+  expect(screen.getByText(/^Latest ·/)).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { isRadarDelayed } from '@/core/radar/timeline';
 import { useLocale } from '@/state/locale';
 import { useRadarLoop } from '@/state/radar/radarLoop';
 import { useRadarPlayback } from '@/state/radar/radarPlayback';
-import { useNow } from '@/state/useNow';
+import { useRadarNow } from '@/state/radar/useRadarNow';
 import { AppText } from '@/ui/common/AppText';
 import { FloatingPanel } from '@/ui/common/FloatingPanel';
 
@@ -17,7 +17,7 @@ export function PlaybackPanel(): ReactNode {
   const { latestTime, isInterrupted } = useRadarLoop();
   const { step, isPlaying, setIsPlaying } = useRadarPlayback();
   const { uses24HourClock } = useLocale();
-  const now = useNow();
+  const now = useRadarNow();
   const { title, subtitle } = step
     ? describeStep(step, now, uses24HourClock)
     : { title: 'Radar', subtitle: isInterrupted ? 'Unavailable' : 'Loading…' };

@@ -3,13 +3,17 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactNode } from 'react';
 
 import { isRadarDelayed } from '@/core/radar/timeline';
-import { formatTimestamp } from '@/core/time';
+import { formatTimestamp, SECOND_MS } from '@/core/time';
 import { useLocale } from '@/state/locale';
 import { useSelectedLocation } from '@/state/location/selectedLocation';
 import { useRadarLoop } from '@/state/radar/radarLoop';
+import { useRadarNow } from '@/state/radar/useRadarNow';
 import { useLayerPrefs } from '@/state/useLayerPrefs';
-import { useNow } from '@/state/useNow';
+import { useSustainedFlag } from '@/state/useSustainedFlag';
 import { MapNotice } from '@/ui/map/MapNotice';
+
+// Keeps the notice from flashing after each pan.
+const LOADING_NOTICE_DELAY_MS = SECOND_MS;
 
 function ForecastNotice(): ReactNode {
   const { steps, forecastErrorCode } = useRadarLoop();
@@ -23,17 +27,20 @@ function ForecastNotice(): ReactNode {
 }
 
 export function RadarNotices(): ReactNode {
-  const { latestTime, isViewCovered, isInterrupted, retryDownload } = useRadarLoop();
+  const { latestTime, isViewCovered, isInterrupted, isUpdating, retryDownload } = useRadarLoop();
   const { uses24HourClock } = useLocale();
-  const now = useNow();
+  const now = useRadarNow();
+  const isViewLoading = useSustainedFlag(!isViewCovered, LOADING_NOTICE_DELAY_MS);
   const retryAction = { label: 'Retry', onPress: retryDownload };
 
   if (latestTime === undefined) {
     return isInterrupted && <MapNotice tone="caution" message="Couldn't load radar" action={retryAction} />;
   }
+  const isDelayed = isRadarDelayed(latestTime, now);
   return (
     <>
-      {isRadarDelayed(latestTime, now) && <MapNotice tone="caution" icon={ClockIcon} message="Radar delayed" />}
+      {isUpdating && (isDelayed || isViewLoading) && <MapNotice icon={ClockIcon} message="Updating radar…" />}
+      {!isUpdating && isDelayed && <MapNotice tone="caution" icon={ClockIcon} message="Radar delayed" />}
       {isInterrupted && (
         <MapNotice
           tone="caution"

@@ -20,7 +20,8 @@ FRACTION_BITS = 4
 
 
 def draw_ground(viewport: Viewport) -> RgbArray:
-    pixels = np.tile(np.array(colors.LAND, np.uint8), (viewport.height, viewport.width, 1))
+    pixels = np.empty((viewport.height, viewport.width, 3), np.uint8)
+    cv2.rectangle(pixels, (0, 0, viewport.width, viewport.height), colors.LAND, cv2.FILLED)
     _draw_areas(pixels, viewport, "urban", colors.URBAN)
     _draw_areas(pixels, viewport, "water", colors.WATER)
     _draw_lines(pixels, viewport, "motorway", colors.MOTORWAY)

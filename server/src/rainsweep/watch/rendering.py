@@ -13,6 +13,8 @@ from rainsweep.watch.viewport import Viewport
 
 MAX_TILE_BYTES = 40_000
 PALETTE_SIZE = 96
+# About half the time of the default level, for a tenth more bytes.
+COMPRESSION_LEVEL = 4
 # In 4 px blocks, even noise fits in MAX_TILE_BYTES at the largest size.
 BLOCK_SIZES = (1, 2, 4)
 
@@ -36,7 +38,7 @@ def encode_tile(map_image: Image.Image, annotations: Image.Image) -> bytes:
         )
         image.paste(annotations, mask=annotations)
         output = io.BytesIO()
-        image.quantize(PALETTE_SIZE, Image.Quantize.FASTOCTREE).save(output, "PNG")
+        image.quantize(PALETTE_SIZE, Image.Quantize.FASTOCTREE).save(output, "PNG", compress_level=COMPRESSION_LEVEL)
         if output.tell() < MAX_TILE_BYTES:
             break
     return output.getvalue()

@@ -22,7 +22,7 @@ export function PlaceMarkers(): ReactNode {
           id="saved-places"
           type="symbol"
           beforeId={MAP_LEVELS.points}
-          layout={{ 'icon-image': 'saved-place', 'icon-allow-overlap': true, 'icon-padding': 0 }}
+          layout={{ 'icon-image': 'saved-place', 'icon-allow-overlap': true, 'icon-padding': [0] }}
         />
       </GeoJSONSource>
     </>

@@ -1,4 +1,4 @@
-import type { AlertPrefs, WeatherWarning } from '@/core/api/generated';
+import type { AlertPrefs } from '@/core/api/generated';
 import { TEXT_BY_BASIN } from '@/core/storms/stormText';
 import { formatClockTime, formatTimestamp, MINUTE_MS } from '@/core/time';
 
@@ -8,12 +8,6 @@ import type { AlertContent } from './receivedAlerts';
 export function formatBasins(basins: AlertPrefs['tropicalBasins']): string {
   if (basins.length === 0) return "None, so you won't get these alerts";
   return basins.length === BASINS.length ? 'Worldwide' : basins.map((basin) => TEXT_BY_BASIN[basin].name).join(', ');
-}
-
-export function formatWarningPeriod(warning: WeatherWarning, now: number, uses24HourClock: boolean): string {
-  return Date.parse(warning.startsAt) > now + MINUTE_MS
-    ? `From ${formatTimestamp(warning.startsAt, now, uses24HourClock)}`
-    : `Until ${formatTimestamp(warning.endsAt, now, uses24HourClock)}`;
 }
 
 export function formatMinuteOfDay(minute: number, uses24HourClock: boolean): string {

@@ -2,9 +2,9 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatWarningPeriod } from '@/core/alerts/alertText';
 import type { WeatherWarning } from '@/core/api/generated';
 import type { Coordinates } from '@/core/geo/coordinates';
+import { describeWarningPeriod } from '@/core/warnings/warningText';
 import { useWarningsAt } from '@/state/alerts/useWarningsAt';
 import { useLocale } from '@/state/locale';
 import { useDeviceLocation } from '@/state/location/deviceLocation';
@@ -24,14 +24,14 @@ function WarningCard({ warning, location }: { warning: WeatherWarning; location:
   const { colors } = useTheme();
   const showOnMap = useShowOnMap();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const period = formatWarningPeriod(warning, useNow(), useLocale().uses24HourClock);
+  const period = describeWarningPeriod(warning, useNow(), useLocale().uses24HourClock).headline;
   const { zoom, layerId } = MAP_VIEW_BY_KIND.severe;
   return (
     <GradientView gradient="danger" style={styles.card}>
       <View style={styles.periodLine}>
         <WarningIcon size={16} weight="fill" color={colors.inverseText} />
         <AppText variant="sectionLabel" color="inverseText" style={styles.period}>
-          In effect {period}
+          {period}
         </AppText>
       </View>
       <AppText role="heading" variant="headline" color="inverseText">

@@ -3,8 +3,8 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatWarningPeriod } from '@/core/alerts/alertText';
 import type { WeatherWarning } from '@/core/api/generated';
+import { describeWarningPeriod } from '@/core/warnings/warningText';
 import { useWarningsAt } from '@/state/alerts/useWarningsAt';
 import { useLocale } from '@/state/locale';
 import { useDeviceLocation } from '@/state/location/deviceLocation';
@@ -24,15 +24,15 @@ interface BannerProps {
 }
 
 function Banner({ warning, otherWarnings, locationName }: BannerProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const period = formatWarningPeriod(warning, useNow(), useLocale().uses24HourClock);
+  const period = describeWarningPeriod(warning, useNow(), useLocale().uses24HourClock).headline;
   const details = [locationName, period, otherWarnings.length > 0 && `${otherWarnings.length} more`].filter(Boolean);
   return (
     <>
       <Touchable aria-live="assertive" onPress={() => setIsSheetOpen(true)}>
         <GradientView gradient="danger" style={styles.banner}>
-          <WarningIcon size={22} weight="fill" color={colors.inverseText} />
+          {!isLargeText && <WarningIcon size={22} weight="fill" color={colors.inverseText} />}
           <View style={styles.texts}>
             <AppText variant="row" color="inverseText">
               {warning.title}
@@ -41,7 +41,7 @@ function Banner({ warning, otherWarnings, locationName }: BannerProps): ReactNod
               {details.join(' · ')}
             </AppText>
           </View>
-          <CaretRightIcon size={14} weight="bold" color={colors.inverseText} />
+          {!isLargeText && <CaretRightIcon size={14} weight="bold" color={colors.inverseText} />}
         </GradientView>
       </Touchable>
       <WarningSheet warnings={[warning, ...otherWarnings]} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

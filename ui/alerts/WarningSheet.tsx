@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatWarningPeriod } from '@/core/alerts/alertText';
 import type { WeatherWarning } from '@/core/api/generated';
+import { describeWarningPeriod } from '@/core/warnings/warningText';
 import { useLocale } from '@/state/locale';
 import { useNow } from '@/state/useNow';
 import { AppText } from '@/ui/common/AppText';
@@ -31,7 +31,7 @@ export function WarningSheet({ warnings, ...sheetProps }: WarningSheetProps): Re
               </AppText>
             )}
             <AppText variant="strongCaption" color="danger">
-              {formatWarningPeriod(warning, now, uses24HourClock)} · {warning.senderName}
+              {describeWarningPeriod(warning, now, uses24HourClock).headline} · {warning.senderName}
             </AppText>
             <OfficialText text={`${warning.instruction ?? ''}\n\n${warning.description}`} />
           </View>

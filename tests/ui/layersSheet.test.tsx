@@ -26,3 +26,19 @@ it('lets a screen reader adjust the opacity', async () => {
 
   expect(store.getValue(LAYER_PREFS).opacity).toEqual({ radar: 0.8 });
 });
+
+it('hides the screen behind it from screen readers', async () => {
+  await renderApp();
+
+  await pressControl('button', 'Layers');
+
+  expect(screen.queryByRole('tab', { name: 'Map' })).toBeNull();
+});
+
+it('offers a screen reader no slider besides its own', async () => {
+  await renderApp({ layerPrefs: { enabled: { warnings: false } } });
+
+  await pressControl('button', 'Layers');
+
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName('Opacity');
+});

@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
@@ -14,6 +15,7 @@ import { createStyleHook, GUTTER, RADIUS } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useCountOpenSheet } from './SheetProvider';
 
 // The part of the screen below the status bar that a full sheet leaves visible.
 const TOP_CLEARANCE = 56;
@@ -41,6 +43,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+// Screen readers announce the library's own background and handle as sliders.
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background, { pointerEvents }]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
 /** `children` render at the app's root, so they cannot read a context that a screen provides. */
 export function Sheet({ isOpen, title, subtitle, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
@@ -49,6 +60,7 @@ export function Sheet({ isOpen, title, subtitle, onClose, children }: SheetProps
   const sheetRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
   const isVisible = useIsFocused() && isOpen;
+  useCountOpenSheet(isVisible);
 
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -84,8 +96,8 @@ export function Sheet({ isOpen, title, subtitle, onClose, children }: SheetProps
       // By default a screen reader treats the whole sheet as one element.
       accessible={false}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -113,13 +125,15 @@ export function Sheet({ isOpen, title, subtitle, onClose, children }: SheetProps
 
 const useStyles = createStyleHook((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
-  background: {
-    backgroundColor: colors.card,
-    borderRadius: RADIUS.card,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
+  background: { backgroundColor: colors.card, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  handle: {
+    alignSelf: 'center',
+    width: 38,
+    height: 4,
+    margin: 10,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.controlTrack,
   },
-  handle: { width: 38, backgroundColor: colors.controlTrack },
   content: { paddingHorizontal: GUTTER + 4, gap: 12 },
   header: { flexDirection: 'row', gap: 12 },
   titles: { flex: 1, justifyContent: 'center' },

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -12,6 +11,7 @@ import { useEntitlementSync } from '@/state/premium/useEntitlementSync';
 import { QueryProvider } from '@/state/QueryProvider';
 import { useDeviceSync } from '@/state/useDeviceSync';
 import { useTheme } from '@/theme';
+import { SheetProvider } from '@/ui/common/SheetProvider';
 
 /** A component of its own, so that these hooks do not render the navigator again. */
 function ServerSync(): null {
@@ -31,10 +31,10 @@ export function MainStack(): ReactNode {
         <DeviceLocationProvider>
           <SelectedLocationProvider>
             <MainMapProvider>
-              <BottomSheetModalProvider>
+              <SheetProvider>
                 <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
                 <ServerSync />
-              </BottomSheetModalProvider>
+              </SheetProvider>
             </MainMapProvider>
           </SelectedLocationProvider>
         </DeviceLocationProvider>

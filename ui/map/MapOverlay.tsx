@@ -6,9 +6,9 @@ import { GUTTER, MAP_PANEL_MAX_FONT_SCALE } from '@/theme';
 import { WarningBanner } from '@/ui/alerts/WarningBanner';
 import { FontScaleLimit } from '@/ui/common/FontScaleLimit';
 import { ConditionsChip } from '@/ui/forecast/ConditionsChip';
+import { LayerNotices } from '@/ui/layers/LayerNotices';
 import { LegendPanel } from '@/ui/layers/LegendPanel';
 import { PlaybackPanel } from '@/ui/layers/radar/PlaybackPanel';
-import { useEnabledLayers } from '@/ui/layers/useEnabledLayers';
 import { useBottomClearance } from '@/ui/navigation/tabBarLayout';
 import { ChooseLocationBanner } from '@/ui/places/ChooseLocationBanner';
 import { AdBanner } from '@/ui/premium/AdBanner';
@@ -18,24 +18,23 @@ import { MapControls } from './MapControls';
 import { RecenterButton } from './RecenterButton';
 
 const PANEL_GAP = 8;
+// The conditions, a warning and one notice. The legend shrinks to leave this much.
+const MIN_TOP_ROW_HEIGHT = 172;
 
 /** The panels that float over the Map tab. They are laid out in one column, so none can cover another. */
 export function MapOverlay({ isRadarEnabled }: { isRadarEnabled: boolean }): ReactNode {
   const paddingTop = useSafeAreaInsets().top + PANEL_GAP;
   const paddingBottom = useBottomClearance() + PANEL_GAP;
-  const layers = useEnabledLayers();
 
   return (
     <FontScaleLimit maxScale={MAP_PANEL_MAX_FONT_SCALE}>
       <View style={[styles.overlay, { paddingTop, paddingBottom }]}>
         <View style={[styles.row, styles.topRow]}>
-          <View style={styles.column}>
+          <View style={[styles.column, styles.topColumn]}>
             <ConditionsChip />
             <WarningBanner />
             <ChooseLocationBanner />
-            {layers.map(({ id, Notices }) => (
-              <Notices key={id} />
-            ))}
+            <LayerNotices />
           </View>
           <MapControls />
         </View>
@@ -56,7 +55,8 @@ export function MapOverlay({ isRadarEnabled }: { isRadarEnabled: boolean }): Rea
 const styles = StyleSheet.create({
   overlay: { flex: 1, gap: PANEL_GAP, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
   row: { flexDirection: 'row', gap: PANEL_GAP, pointerEvents: 'box-none' },
-  topRow: { flexGrow: 1, alignItems: 'flex-start' },
+  topRow: { flex: 1, minHeight: MIN_TOP_ROW_HEIGHT, alignItems: 'flex-start' },
+  topColumn: { alignSelf: 'stretch' },
   bottomRow: { alignItems: 'flex-end' },
   column: { flex: 1, gap: 6, pointerEvents: 'box-none' },
 });

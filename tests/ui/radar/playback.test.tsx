@@ -131,5 +131,5 @@ it('continues past the latest frame with frames marked as forecast', async () =>
 it('says when the next hour is unavailable', async () => {
   await renderApp({ layerPrefs: { isNextHourVisible: true } });
 
-  expect(screen.getByText('Next hour unavailable')).toBeOnTheScreen();
+  expect(screen.getByText('Future radar unavailable')).toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@ function ForecastNotice(): ReactNode {
 
   if (!isNextHourVisible || steps.at(-1)?.kind === 'forecast') return null;
   if (!location) return <MapNotice message="Next hour needs a location" />;
-  if (forecastErrorCode) return <MapNotice tone="caution" message="Next hour unavailable" />;
+  if (forecastErrorCode) return <MapNotice tone="caution" message="Future radar unavailable" />;
   return <MapNotice icon={ClockIcon} message="Loading next hour…" />;
 }
 

@@ -8,17 +8,17 @@ import {
 } from '@/core/geo/viewport';
 
 import { DASH_PERIOD } from './dashes';
-import { sampleWind, type WindGrid } from './windGrid';
+import { sampleWind, type Wind, type WindGrid } from './windGrid';
 import { CALM_SPEED_KMH } from './windText';
 
-const SQUARE_POINTS_PER_LINE = 380;
+const SQUARE_POINTS_PER_LINE = 480;
 const MAX_LINE_COUNT = 1400;
 // Lines also start beyond the screen, so that its upwind edge and a short pan show no gap.
 const MARGIN_POINTS = 60;
 // Dashes are measured in line widths, so a wider line also has longer and faster particles.
 const MIN_LINE_WIDTH = 1;
 const MAX_LINE_WIDTH = 2.6;
-const STEPS_PER_DASH_PERIOD = 7;
+const STEP_POINTS = 5;
 // Multiples of these two ratios (the R2 sequence) cover a rectangle evenly, without visible rows.
 const SEED_RATIO_X = 0.7548776662;
 const SEED_RATIO_Y = 0.569840291;
@@ -36,22 +36,27 @@ function roundDegrees(degrees: number): number {
 }
 
 /** Mercator preserves angles, so the wind's direction needs no correction for latitude. */
+function moveDownwind({ x, y }: MercatorPoint, wind: Wind, length: number): MercatorPoint {
+  return { x: x + (length * wind.eastwardKmh) / wind.speedKmh, y: y - (length * wind.northwardKmh) / wind.speedKmh };
+}
+
+/** Uses the midpoint method: following the wind at the start of each step would spiral out of a cyclone. */
 function tracePath(grid: WindGrid, seed: MercatorPoint, stepLength: number, stepCount: number): TracedPath {
   const coordinates: LonLat[] = [];
-  const point = { ...seed };
-  let direction = { x: 0, y: 0 };
+  let point = seed;
   let speedSumKmh = 0;
   while (coordinates.length <= stepCount && point.y >= 0 && point.y <= 1) {
     const position = unprojectFromMercator(point);
-    const { eastwardKmh, northwardKmh, speedKmh } = sampleWind(grid, position);
-    // Where winds meet head on, the line would zigzag across the boundary.
-    const isReversing = direction.x * eastwardKmh - direction.y * northwardKmh < 0;
-    if (speedKmh < CALM_SPEED_KMH || isReversing) break;
+    const wind = sampleWind(grid, position);
+    if (wind.speedKmh < CALM_SPEED_KMH) break;
     coordinates.push([roundDegrees(position.lon), roundDegrees(position.lat)]);
-    speedSumKmh += speedKmh;
-    direction = { x: eastwardKmh / speedKmh, y: -northwardKmh / speedKmh };
-    point.x += stepLength * direction.x;
-    point.y += stepLength * direction.y;
+    speedSumKmh += wind.speedKmh;
+
+    const midpointWind = sampleWind(grid, unprojectFromMercator(moveDownwind(point, wind, stepLength / 2)));
+    // Where winds meet head on, the line would zigzag across the boundary.
+    const dotProduct = wind.eastwardKmh * midpointWind.eastwardKmh + wind.northwardKmh * midpointWind.northwardKmh;
+    if (dotProduct <= 0) break;
+    point = moveDownwind(point, midpointWind, stepLength);
   }
   return { coordinates, meanSpeedKmh: speedSumKmh / coordinates.length };
 }
@@ -71,14 +76,16 @@ function listSeeds(viewport: Viewport): MercatorPoint[] {
 /** Each line runs downwind. Longitudes continue past ±180, so no line jumps across the world. */
 export function buildStreamlines(grid: WindGrid, viewport: Viewport, maxSpeedKmh: number): Streamline[] {
   // MapLibre lays dashes out at the whole zoom level and scales them with the map.
-  const stepLengthPerLineWidth = DASH_PERIOD / STEPS_PER_DASH_PERIOD / computeWorldSize(Math.floor(viewport.zoom));
+  const worldSize = computeWorldSize(Math.floor(viewport.zoom));
 
   return listSeeds(viewport).flatMap((seed, index): Streamline[] => {
     const speedFraction = Math.min(1, sampleWind(grid, unprojectFromMercator(seed)).speedKmh / maxSpeedKmh);
     const lineWidth = MIN_LINE_WIDTH + speedFraction * (MAX_LINE_WIDTH - MIN_LINE_WIDTH);
+    const periodPoints = DASH_PERIOD * lineWidth;
+    const stepsPerPeriod = Math.round(periodPoints / STEP_POINTS);
     // In whole dash periods one particle enters as another leaves. Any other length makes the layer pulse.
-    const stepCount = STEPS_PER_DASH_PERIOD * (1 + (index % 2));
-    const { coordinates, meanSpeedKmh } = tracePath(grid, seed, stepLengthPerLineWidth * lineWidth, stepCount);
+    const stepCount = stepsPerPeriod * (1 + (index % 2));
+    const { coordinates, meanSpeedKmh } = tracePath(grid, seed, periodPoints / stepsPerPeriod / worldSize, stepCount);
     if (coordinates.length < 2) return [];
     const properties = { speedKmh: Math.round(meanSpeedKmh), lineWidth };
     return [{ type: 'Feature', properties, geometry: { type: 'LineString', coordinates } }];

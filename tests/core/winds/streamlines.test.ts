@@ -57,6 +57,17 @@ it('ends lines at the edge of the map', () => {
   expect(Math.max(...lines.map(({ endLat }) => endLat))).toBeCloseTo(85.05, 1);
 });
 
+it('does not spiral out of a circular wind', () => {
+  const grid = decodeWindField(buildWindField(0, ({ lat, lon }) => [-5 * lat, 5 * (lon - 100)]));
+
+  const radiusRatios = buildStreamlines(grid, { ...VIEWPORT, center: { lat: 0, lon: 100 }, zoom: 3 }, MAX_SPEED_KMH)
+    .map(getEnds)
+    .filter(({ startLon, startLat }) => Math.abs(Math.hypot(startLon - 100, startLat) - 4) < 1)
+    .map((line) => Math.hypot(line.endLon - 100, line.endLat) / Math.hypot(line.startLon - 100, line.startLat));
+
+  expect(Math.max(...radiusRatios)).toBeCloseTo(1, 1);
+});
+
 it('ends lines where opposite winds meet', () => {
   const grid = decodeWindField(buildWindField(0, ({ lat }) => [0, lat > 39 ? -10 : 10]));
 

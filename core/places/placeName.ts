@@ -2,7 +2,7 @@ import { zPlace } from '@/core/api/generated/zod.gen';
 
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f\u007f-\u009f]|[\ud800-\udfff]/u;
 
-export type PlaceNameResult = { name: string; errorMessage?: never } | { name?: never; errorMessage: string };
+type PlaceNameResult = { name: string; errorMessage?: never } | { name?: never; errorMessage: string };
 
 /** The length limits come from the server's schema, so a name that is accepted offline can be uploaded later. */
 export function parsePlaceName(input: string): PlaceNameResult {

@@ -7,7 +7,7 @@ import { expect, test } from '@/tests/browser/support/test';
 import { captureScreen } from './captureScreen';
 
 const HOME = buildPlace(0, 'Home');
-const PLACES = { places: [HOME, buildPlace(1, "Grandma's cabin at Lake of the Ozarks")], useSavedPlaceId: HOME.id };
+const PLACES = { places: [HOME, buildPlace(1, 'Grandma’s cabin at Lake of the Ozarks')], useSavedPlaceId: HOME.id };
 
 test('settings', async ({ page }) => {
   await openApp(page, { path: '/settings' });

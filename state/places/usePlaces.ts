@@ -8,7 +8,7 @@ export type NewPlace = Pick<Place, 'name' | 'lat' | 'lon'>;
 
 interface Places {
   places: Place[];
-  addPlace(place: NewPlace): void;
+  addPlace(place: NewPlace, isAlertPlace: boolean): void;
   renamePlace(placeId: string, name: string): void;
   deletePlace(placeId: string): void;
   setAlertPlaceId(placeId: string | null): void;
@@ -22,10 +22,13 @@ export function usePlaces(): Places {
 
   return {
     places: (savedPlaces ?? NO_SAVED_PLACES).places,
-    addPlace: ({ name, lat, lon }) =>
-      applyEdit(({ places }) => ({
-        places: [...places, { id: randomUUID(), name, lat, lon, createdAt: new Date().toISOString() }],
-      })),
+    addPlace: ({ name, lat, lon }, isAlertPlace) => {
+      const place = { id: randomUUID(), name, lat, lon, createdAt: new Date().toISOString() };
+      applyEdit(({ places, useSavedPlaceId }) => ({
+        places: [...places, place],
+        useSavedPlaceId: isAlertPlace ? place.id : useSavedPlaceId,
+      }));
+    },
     renamePlace: (placeId, name) =>
       applyEdit(({ places }) => ({
         places: places.map((place) => (place.id === placeId ? { ...place, name } : place)),

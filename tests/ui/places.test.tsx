@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { SavedPlaces } from '@/core/api/generated';
-import { MAX_PLACE_COUNT, SAVED_PLACES } from '@/core/places/places';
+import type { PermissionState } from '@/core/permissions';
+import { MAX_PLACE_COUNT, NO_SAVED_PLACES, SAVED_PLACES } from '@/core/places/places';
 import { LOCATION_SEARCH_SOURCE, NEAREST_TOWN_SOURCE } from '@/core/places/sources';
 import { SECOND_MS } from '@/core/time';
 import { buildPlace, DENVER } from '@/dev/fakes/records/places';
@@ -12,8 +13,12 @@ const HOME = buildPlace(1, 'Home');
 
 const getLastUpload = ({ http }: FakeServices) => http.listRequests('PUT /places').at(-1);
 
-async function renderPlaces(savedPlaces: SavedPlaces = { places: [HOME], useSavedPlaceId: null }) {
+async function renderPlaces(
+  savedPlaces: SavedPlaces = { places: [HOME], useSavedPlaceId: null },
+  locationPermission: PermissionState = 'granted',
+) {
   const services = createFakeServices();
+  services.location.permission = locationPermission;
   services.sourceLoader.setData(LOCATION_SEARCH_SOURCE, [DENVER]);
   await services.store.setValue(SAVED_PLACES, savedPlaces);
   return renderApp({ path: '/places', services });
@@ -51,6 +56,34 @@ it('falls back to the current location, and says so, when the alert location is 
 
   expect(getLastUpload(services)?.body).toEqual({ places: [], useSavedPlaceId: null });
   expect(screen.getByText('Alerts now follow your current location.')).toBeOnTheScreen();
+});
+
+it.each([
+  ['granted', /^Current location/],
+  ['denied', /^Denver/],
+] as const)('with location %s, selects %s for alerts after the first place is saved', async (permission, name) => {
+  await renderPlaces(NO_SAVED_PLACES, permission);
+  await typeText('Add a place', 'denver');
+
+  await pressControl('button', /^Denver/);
+
+  expect(screen.getByRole('radio', { name })).toBeChecked();
+});
+
+it('promises no fallback for a deleted alert location while location is off', async () => {
+  await renderPlaces({ places: [HOME], useSavedPlaceId: HOME.id }, 'denied');
+
+  await pressControl('button', 'Delete Home');
+
+  expect(screen.getByText(/need to choose another place/)).toBeOnTheScreen();
+});
+
+it('requests the permission when the current location is chosen for alerts', async () => {
+  const { location } = await renderPlaces({ places: [HOME], useSavedPlaceId: HOME.id }, 'requestable');
+
+  await pressControl('radio', /^Current location/);
+
+  expect(location.permission).toBe('granted');
 });
 
 it('uploads a rename that was made offline once the phone is online', async () => {
@@ -97,7 +130,7 @@ it('does not report a failed search as no results', async () => {
 
   await typeText('Add a place', 'denver');
 
-  expect(screen.getByText(/^Couldn't search/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Couldn’t search/)).toBeOnTheScreen();
 });
 
 it("takes the server's places when the phone has none stored", async () => {

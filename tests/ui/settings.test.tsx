@@ -32,7 +32,7 @@ it('says when a setting could not be stored', async () => {
 
   await pressControl('radio', '°C');
 
-  expect(screen.getByText(/^Couldn't save this change/)).toBeOnTheScreen();
+  expect(screen.getByText(/Free up some storage/)).toBeOnTheScreen();
 });
 
 it('lets an open sheet consume the back button', async () => {
@@ -84,7 +84,7 @@ describe('Delete my data', () => {
 
     await confirmDeletion();
 
-    expect(screen.getByText(/^Couldn't delete your data/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Couldn’t delete your data/)).toBeOnTheScreen();
     expect(await credentialStorage.readCredentials()).not.toBeNull();
   });
 

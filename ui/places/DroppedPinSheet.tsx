@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { formatCoordinates, type Coordinates } from '@/core/geo/coordinates';
 import { useSelectedLocation } from '@/state/location/selectedLocation';
 import { useLocationName } from '@/state/location/useLocationName';
-import { useShowToast } from '@/state/toast';
 import { Button } from '@/ui/common/Button';
 import { Sheet } from '@/ui/common/Sheet';
 import { useLastPresentValue } from '@/ui/common/useLastPresentValue';
@@ -11,20 +10,17 @@ import { useLastPresentValue } from '@/ui/common/useLastPresentValue';
 import { PLACE_ICON_PROPS } from './placeIcon';
 import { useSavePlace } from './useSavePlace';
 
-function PinSheet({
-  coordinates,
-  isOpen,
-  onClose,
-}: {
+interface PinSheetProps {
   coordinates: Coordinates;
   isOpen: boolean;
   onClose(): void;
-}): ReactNode {
+}
+
+function PinSheet({ coordinates, isOpen, onClose }: PinSheetProps): ReactNode {
   const pin = { ...coordinates, name: null, isDeviceLocation: false };
   const { name, label } = useLocationName(pin);
   const { selectPlace } = useSelectedLocation();
   const savePlace = useSavePlace();
-  const showToast = useShowToast();
 
   const showWeather = (): void => {
     selectPlace(pin);
@@ -32,9 +28,7 @@ function PinSheet({
   };
 
   const savePin = (): void => {
-    if (!savePlace({ ...coordinates, name })) return;
-    showToast(`Saved ${name} to your places.`);
-    onClose();
+    if (savePlace({ ...coordinates, name })) onClose();
   };
 
   return (
@@ -45,14 +39,13 @@ function PinSheet({
   );
 }
 
-/** Opens after a long press on the map. */
-export function DroppedPinSheet({
-  coordinates,
-  onClose,
-}: {
+interface DroppedPinSheetProps {
   coordinates: Coordinates | null;
   onClose(): void;
-}): ReactNode {
+}
+
+/** Opens after a long press on the map. */
+export function DroppedPinSheet({ coordinates, onClose }: DroppedPinSheetProps): ReactNode {
   const displayedCoordinates = useLastPresentValue(coordinates);
   return (
     displayedCoordinates && (

@@ -42,7 +42,7 @@ export function LocationSearchResults({ query, trailing, onSelect }: LocationSea
       <View style={styles.placeholder}>
         <Notice
           tone="caution"
-          message="Couldn't search. Check your connection, or press and hold a spot on the map."
+          message="Couldn’t search. Check your connection, or press and hold a spot on the map."
           action={{ label: 'Try again', onPress: refetch }}
         />
       </View>

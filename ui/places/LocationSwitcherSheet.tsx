@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
-import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ChosenPlace } from '@/core/location/chosenPlace';
 import { findPlaceAt } from '@/core/places/places';
-import { useDeviceLocation } from '@/state/location/deviceLocation';
 import { useSelectedLocation } from '@/state/location/selectedLocation';
 import { usePlaces } from '@/state/places/usePlaces';
 import { Button } from '@/ui/common/Button';
@@ -13,19 +11,12 @@ import { DividedList } from '@/ui/common/Card';
 import { RadioRow } from '@/ui/common/RadioRow';
 import { Sheet } from '@/ui/common/Sheet';
 
+import { CurrentLocationRow } from './CurrentLocationRow';
 import { LocationSearchField } from './LocationSearchField';
 import { LocationSearchResults } from './LocationSearchResults';
 import { PLACE_ICON_PROPS } from './placeIcon';
 
-const SUBTITLE_BY_STATUS = {
-  located: 'Follows you as you move',
-  locating: 'Finding your location…',
-  denied: 'Off. Tap to allow location.',
-  unavailable: 'Not found. Check that location is switched on.',
-};
-
 function LocationChoices({ onDone }: { onDone(): void }): ReactNode {
-  const { status, requestPermission } = useDeviceLocation();
   const { location, selectPlace, selectDeviceLocation } = useSelectedLocation();
   const { places } = usePlaces();
   const [query, setQuery] = useState('');
@@ -37,7 +28,6 @@ function LocationChoices({ onDone }: { onDone(): void }): ReactNode {
   };
 
   const chooseDeviceLocation = (): void => {
-    if (status === 'denied') void requestPermission();
     selectDeviceLocation();
     onDone();
   };
@@ -51,13 +41,7 @@ function LocationChoices({ onDone }: { onDone(): void }): ReactNode {
         <>
           <View role="radiogroup" aria-label="Location">
             <DividedList>
-              <RadioRow
-                icon={NavigationArrowIcon}
-                title="Current location"
-                subtitle={SUBTITLE_BY_STATUS[status]}
-                isSelected={location?.isDeviceLocation ?? false}
-                onSelect={chooseDeviceLocation}
-              />
+              <CurrentLocationRow isSelected={location?.isDeviceLocation ?? false} onSelect={chooseDeviceLocation} />
               {places.map((place) => (
                 <RadioRow
                   {...PLACE_ICON_PROPS}

@@ -7,15 +7,13 @@ import { Button } from '@/ui/common/Button';
 import { Sheet } from '@/ui/common/Sheet';
 import { TextField } from '@/ui/common/TextField';
 
-export function RenamePlaceSheet({
-  place,
-  isOpen,
-  onClose,
-}: {
+interface RenamePlaceSheetProps {
   place: Place;
   isOpen: boolean;
   onClose(): void;
-}): ReactNode {
+}
+
+export function RenamePlaceSheet({ place, isOpen, onClose }: RenamePlaceSheetProps): ReactNode {
   const { renamePlace } = usePlaces();
   // Held outside the sheet's content, so that closing the sheet by accident keeps the typed text.
   const [draftName, setDraftName] = useState(place.name);

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/core/api/generated';
 import { formatCoordinates } from '@/core/geo/coordinates';
+import { useDeviceLocation } from '@/state/location/deviceLocation';
 import { useAlertPlace, usePlaces } from '@/state/places/usePlaces';
 import { useShowToast } from '@/state/toast';
 import { useTheme } from '@/theme';
@@ -15,17 +16,27 @@ import { ListRow } from '@/ui/common/ListRow';
 import { PLACE_ICON_PROPS } from './placeIcon';
 import { RenamePlaceSheet } from './RenamePlaceSheet';
 
+const FALLBACK_TEXT = {
+  confirmation: 'This is your alert location. Alerts will follow your current location instead.',
+  result: 'Alerts now follow your current location.',
+};
+const NO_FALLBACK_TEXT = {
+  confirmation: 'This is your alert location. Location is off, so you’ll need to choose another place for alerts.',
+  result: 'Choose another place for alerts, or allow location.',
+};
+
 export function SavedPlaceRow({ place }: { place: Place }): ReactNode {
   const { isLargeText } = useTheme();
   const { deletePlace } = usePlaces();
   const isAlertPlace = useAlertPlace()?.id === place.id;
+  const alertPlaceText = useDeviceLocation().status === 'denied' ? NO_FALLBACK_TEXT : FALLBACK_TEXT;
   const showToast = useShowToast();
   const [openSheet, setOpenSheet] = useState<'rename' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   const confirmDeletion = (): void => {
     deletePlace(place.id);
-    if (isAlertPlace) showToast('Alerts now follow your current location.');
+    if (isAlertPlace) showToast(alertPlaceText.result);
   };
 
   return (
@@ -46,11 +57,7 @@ export function SavedPlaceRow({ place }: { place: Place }): ReactNode {
       <ConfirmSheet
         isOpen={openSheet === 'delete'}
         title={`Delete ${place.name}?`}
-        message={
-          isAlertPlace
-            ? 'This is your alert location. Alerts will follow your current location instead.'
-            : 'You can add it again at any time.'
-        }
+        message={isAlertPlace ? alertPlaceText.confirmation : 'You can add it again at any time.'}
         confirmLabel="Delete place"
         onConfirm={confirmDeletion}
         onClose={closeSheet}

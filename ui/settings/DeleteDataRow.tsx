@@ -39,10 +39,10 @@ export function DeleteDataRow(): ReactNode {
       <ConfirmSheet
         isOpen={isConfirming}
         title="Delete your data?"
-        message="This removes your location, places, alerts and settings from Rainsweep and from this phone. It can't be undone. If you bought Premium, you can restore it."
+        message="This removes your location, places, alerts and settings from Rainsweep and from this phone. It can’t be undone. If you bought Premium, you can restore it."
         confirmLabel="Delete everything"
         isBusy={deletion.isPending}
-        errorMessage={deletion.isError ? "Couldn't delete your data. Check your connection and try again." : undefined}
+        errorMessage={deletion.isError ? 'Couldn’t delete your data. Check your connection and try again.' : undefined}
         onConfirm={deletion.mutate}
         onClose={() => setIsConfirming(false)}
       />

@@ -9,6 +9,7 @@ import { HAS_ADS_CONSENT, MAP_STYLE } from '@/core/preferences';
 import { usePlaces } from '@/state/places/usePlaces';
 import { useEntitlement } from '@/state/premium/useEntitlement';
 import { useStoredValue } from '@/state/useStoredValue';
+import { ICON_COLORS } from '@/theme/iconColors';
 import { ListCard } from '@/ui/common/Card';
 import { ListRow } from '@/ui/common/ListRow';
 import { Screen } from '@/ui/common/Screen';
@@ -40,7 +41,7 @@ export function SettingsScreen(): ReactNode {
       <ListCard>
         <ListRow
           icon={CrownSimpleIcon}
-          iconColor="#A06BE0"
+          iconColor={ICON_COLORS.purple}
           isIconFilled={isPremium}
           title={isPremium ? 'Rainsweep Premium' : 'Upgrade to Premium'}
           subtitle={isPremium ? 'Active on this phone' : 'Pro Radar and hurricane cones'}

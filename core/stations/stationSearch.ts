@@ -1,7 +1,5 @@
-import { distance } from '@turf/distance';
-
 import type { StationListing } from '@/core/api/generated';
-import { convertToLonLat, type Coordinates } from '@/core/geo/coordinates';
+import { computeDistanceKm, type Coordinates } from '@/core/geo/coordinates';
 
 import type { RadarSite } from './selection';
 
@@ -22,7 +20,7 @@ export function searchStations(stations: StationListing[], query: string, origin
       const words = listSearchWords(station);
       return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
     })
-    .map((station) => ({ station, distanceKm: origin && distance(convertToLonLat(origin), convertToLonLat(station)) }))
+    .map((station) => ({ station, distanceKm: origin && computeDistanceKm(origin, station) }))
     .sort(
       (first, second) =>
         (first.distanceKm ?? 0) - (second.distanceKm ?? 0) || first.station.name.localeCompare(second.station.name),

@@ -6,7 +6,7 @@ import { useServices } from '@/state/services';
 
 const STORE_ACTIONS = { buy: buyPremium, restore: restorePremium };
 
-export type StoreAction = keyof typeof STORE_ACTIONS;
+type StoreAction = keyof typeof STORE_ACTIONS;
 
 export interface Purchase {
   offer: PremiumOffer | undefined;

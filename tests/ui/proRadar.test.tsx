@@ -1,9 +1,16 @@
 import { screen } from 'expo-router/testing-library';
 
 import type { StationScan } from '@/core/api/generated';
+import { ENTITLEMENT } from '@/core/premium/entitlement';
 import { STATION_SELECTION } from '@/core/stations/selection';
 import { STATION_SCAN_SOURCE, STATIONS_SOURCE } from '@/core/stations/sources';
-import { buildStationFrame, FIXED_STATION_SCAN, FIXED_STATIONS, TOPEKA_STATION } from '@/dev/fakes/records/stations';
+import {
+  buildStationFrame,
+  EMPTY_STATIONS,
+  FIXED_STATION_SCAN,
+  FIXED_STATIONS,
+  TOPEKA_STATION,
+} from '@/dev/fakes/records/stations';
 import { createFakeServices } from '@/dev/fakes/services';
 import { listNativeProps } from '@/tests/support/nativeMap';
 import { grantPremium } from '@/tests/support/premium';
@@ -52,6 +59,15 @@ describe('station list', () => {
     await pressControl('button', 'Try again');
 
     expect(screen.getAllByRole('radio')).toHaveLength(FIXED_STATIONS.length);
+  });
+
+  it('does not report an empty list as a failed search', async () => {
+    const services = await createServices();
+    services.sourceLoader.setData(STATIONS_SOURCE, EMPTY_STATIONS);
+
+    await renderApp({ path: '/pro-radar', services });
+
+    expect(screen.getByText('Station radar is unavailable right now.')).toBeOnTheScreen();
   });
 
   it('returns to the viewer with the chosen station', async () => {
@@ -117,9 +133,19 @@ describe('viewer', () => {
     expect(listSweepOpacities()).toEqual([1, 0, 0]);
   });
 
+  it('opens Upgrade when the server has revoked the entitlement', async () => {
+    const { sourceLoader, http } = await renderViewer();
+    sourceLoader.setFailure(STATION_SCAN_SOURCE, 'premium_required');
+    http.setHandler('GET /entitlement', () => ({ data: ENTITLEMENT.defaultValue }));
+
+    await advanceTime(STATION_SCAN_SOURCE.refreshIntervalMs);
+
+    expect(screen).toHavePathname('/upgrade');
+  });
+
   it.each<[Partial<StationScan> | string, RegExp]>([
     ['station_offline', /station is offline/],
-    ['station_unavailable', /Couldn't load the radar/],
+    ['station_unavailable', /Couldn’t load the radar/],
     ['unreachable', /No connection/],
     [{ isNewestVolumeUnusable: true }, /newest scan is incomplete/],
     [{ frames: buildFrames('10:30') }, /station is delayed/],

@@ -51,10 +51,10 @@ it('continues after a restore', async () => {
 
 it.each<[Partial<FakeBilling>, string | RegExp, RegExp]>([
   [{ nextResult: 'pending' }, BUY, /waiting for approval/],
-  [{ nextResult: 'cancelled' }, BUY, /weren't charged/],
-  [{ nextResult: 'failed' }, BUY, /didn't go through/],
+  [{ nextResult: 'cancelled' }, BUY, /weren’t charged/],
+  [{ nextResult: 'failed' }, BUY, /didn’t go through/],
   [{ hasPurchase: false }, 'Restore purchase', /Nothing to restore/],
-  [{ isAvailable: false }, 'Restore purchase', /store isn't available/],
+  [{ isAvailable: false }, 'Restore purchase', /store isn’t available/],
 ])('explains the outcome with a store of %j', async (storeSettings, buttonName, expectedText) => {
   await renderWithStore('/upgrade', storeSettings);
 

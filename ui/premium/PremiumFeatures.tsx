@@ -4,6 +4,7 @@ import { HurricaneIcon } from 'phosphor-react-native/src/icons/Hurricane';
 import { TornadoIcon } from 'phosphor-react-native/src/icons/Tornado';
 import type { ReactNode } from 'react';
 
+import { ICON_COLORS } from '@/theme/iconColors';
 import { ListCard } from '@/ui/common/Card';
 import { ListRow } from '@/ui/common/ListRow';
 
@@ -13,17 +14,19 @@ export function PremiumFeatures({ removesAds }: { removesAds: boolean }): ReactN
       <ListRow icon={BroadcastIcon} title="Pro Radar" subtitle="Every US radar station and tilt, at full resolution." />
       <ListRow
         icon={TornadoIcon}
-        iconColor="#E0662B"
+        iconColor={ICON_COLORS.orange}
         title="Velocity and debris"
         subtitle="Spot rotation, hail and tornado debris. Tap for the exact value."
       />
       <ListRow
         icon={HurricaneIcon}
-        iconColor="#9A6BE0"
+        iconColor={ICON_COLORS.purple}
         title="Hurricane tracker"
         subtitle="The forecast cone and the official synopsis, with each advisory."
       />
-      {removesAds && <ListRow icon={EyeSlashIcon} iconColor="#2FA37A" title="No ads" subtitle="Just the weather." />}
+      {removesAds && (
+        <ListRow icon={EyeSlashIcon} iconColor={ICON_COLORS.teal} title="No ads" subtitle="Just the weather." />
+      )}
     </ListCard>
   );
 }

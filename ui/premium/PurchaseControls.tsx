@@ -8,15 +8,15 @@ import { Notice, type NoticeProps } from '@/ui/common/Notice';
 
 const NOTICE_BY_OUTCOME: Record<Exclude<PurchaseOutcome, 'unlocked'>, NoticeProps> = {
   pending: { message: 'Your purchase is waiting for approval. Premium unlocks once it goes through.' },
-  cancelled: { message: "Purchase canceled. You weren't charged." },
-  failed: { tone: 'danger', message: "That didn't go through. Check your store account and try again." },
+  cancelled: { message: 'Purchase canceled. You weren’t charged.' },
+  failed: { tone: 'danger', message: 'That didn’t go through. Check your store account and try again.' },
   nothingToRestore: { message: 'Nothing to restore. Sign in to the store with the account that bought Premium.' },
-  storeUnavailable: { tone: 'caution', message: "The store isn't available right now." },
+  storeUnavailable: { tone: 'caution', message: 'The store isn’t available right now.' },
   unconfirmed: {
     tone: 'caution',
-    message: "Your purchase is safe, but we couldn't confirm it yet. Check your connection, then tap Restore purchase.",
+    message: 'Your purchase is safe, but we couldn’t confirm it yet. Check your connection, then tap Restore purchase.',
   },
-  rejected: { tone: 'danger', message: "The store didn't confirm this purchase. It may have been refunded." },
+  rejected: { tone: 'danger', message: 'The store didn’t confirm this purchase. It may have been refunded.' },
 };
 
 export function PurchaseControls({ purchase }: { purchase: Purchase }): ReactNode {

@@ -1,14 +1,13 @@
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StationFrame } from '@/core/api/generated';
-import { convertToLonLat, roundCoordinates, type Coordinates } from '@/core/geo/coordinates';
+import { roundCoordinates } from '@/core/geo/coordinates';
 import { describeReading } from '@/core/stations/readingText';
 import { GATE_READING_SOURCE } from '@/core/stations/sources';
 import { useLocale } from '@/state/locale';
-import { useMapComponents } from '@/state/services';
 import { useSourceQuery } from '@/state/useSourceQuery';
 import { GUTTER } from '@/theme';
 import { AppText } from '@/ui/common/AppText';
@@ -18,11 +17,10 @@ import { Sheet } from '@/ui/common/Sheet';
 import { Skeleton } from '@/ui/common/Skeleton';
 import { WARNINGS_LAYER } from '@/ui/layers/warnings/layer';
 import type { FeatureReference, MapPress } from '@/ui/map/mapPress';
-import { MAP_LEVELS } from '@/ui/map/style/levels';
 
 // About 10 m.
 const COORDINATE_DECIMAL_COUNT = 4;
-const FAILURE_TEXT = { title: "Couldn't read this spot", detail: 'Tap the map to try again.' };
+const FAILURE_TEXT = { title: 'Couldn’t read this spot', detail: 'Tap the map to try again.' };
 
 interface GateReadingPanelProps {
   press: MapPress;
@@ -72,27 +70,6 @@ function WarningButton({ warning: { featureId, title, subtitle } }: { warning: F
     </>
   );
 }
-
-/** A white ring on a black one shows on every colour of the scales. */
-export const GateMarker = memo(function GateMarker({ coordinates }: { coordinates: Coordinates }): ReactNode {
-  const { GeoJSONSource, Layer } = useMapComponents();
-  return (
-    <GeoJSONSource id="gate-marker" data={{ type: 'Point', coordinates: convertToLonLat(coordinates) }}>
-      <Layer
-        id="gate-marker-casing"
-        type="circle"
-        beforeId={MAP_LEVELS.points}
-        paint={{ 'circle-radius': 8, 'circle-opacity': 0, 'circle-stroke-color': '#000000', 'circle-stroke-width': 5 }}
-      />
-      <Layer
-        id="gate-marker"
-        type="circle"
-        beforeId={MAP_LEVELS.markers}
-        paint={{ 'circle-radius': 9, 'circle-opacity': 0, 'circle-stroke-color': '#FFFFFF', 'circle-stroke-width': 3 }}
-      />
-    </GeoJSONSource>
-  );
-});
 
 const styles = StyleSheet.create({
   panel: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 8 },

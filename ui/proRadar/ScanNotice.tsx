@@ -20,7 +20,7 @@ export function ScanNotice({ loop: { scan, historyStatus } }: { loop: StationLoo
     return <MapNotice tone="caution" message="This station is offline" action={changeStation} />;
   }
   if (scan.errorCode) {
-    const failure = newestFrame ? "Couldn't update the radar" : "Couldn't load the radar";
+    const failure = newestFrame ? 'Couldn’t update the radar' : 'Couldn’t load the radar';
     const message = scan.errorCode === 'unreachable' ? 'No connection. Radar may be missing.' : failure;
     return <MapNotice tone="caution" message={message} action={{ label: 'Retry', onPress: scan.refetch }} />;
   }
@@ -32,6 +32,6 @@ export function ScanNotice({ loop: { scan, historyStatus } }: { loop: StationLoo
     return <MapNotice tone="caution" message="The newest scan is incomplete. Showing the one before." />;
   }
   if (historyStatus === 'loading') return <MapNotice icon={ClockIcon} message="Loading earlier scans…" />;
-  if (historyStatus === 'failed') return <MapNotice tone="caution" message="Couldn't load earlier scans" />;
+  if (historyStatus === 'failed') return <MapNotice tone="caution" message="Couldn’t load earlier scans" />;
   return null;
 }

@@ -7,6 +7,7 @@ import type { RadarSite } from '@/core/stations/selection';
 import { STATIONS_SOURCE } from '@/core/stations/sources';
 import { searchStations } from '@/core/stations/stationSearch';
 import { useSelectedLocation } from '@/state/location/selectedLocation';
+import { useEntitlementRecheck } from '@/state/premium/useEntitlementSync';
 import { useSourceQuery } from '@/state/useSourceQuery';
 import { createStyleHook, GUTTER, RADIUS } from '@/theme';
 import { AppText } from '@/ui/common/AppText';
@@ -35,6 +36,7 @@ export function StationList({ title, selectedId, onSelect }: StationListProps): 
   const scrollProps = useScreenScrollProps(refetch);
   const [query, setQuery] = useState('');
   const matches = useMemo(() => searchStations(stations ?? [], query, location), [stations, query, location]);
+  useEntitlementRecheck(errorCode);
 
   const header = (
     <View style={styles.header}>
@@ -52,7 +54,7 @@ export function StationList({ title, selectedId, onSelect }: StationListProps): 
       {stations && errorCode && (
         <Notice
           tone="caution"
-          message="Couldn't check which stations are online."
+          message="Couldn’t check which stations are online."
           action={{ label: 'Try again', onPress: refetch }}
         />
       )}
@@ -73,7 +75,7 @@ export function StationList({ title, selectedId, onSelect }: StationListProps): 
         data={matches}
         keyExtractor={({ station }) => station.id}
         ListHeaderComponent={header}
-        ListEmptyComponent={<EmptyList hasStations={stations !== undefined} errorCode={errorCode} onRetry={refetch} />}
+        ListEmptyComponent={<EmptyList stationCount={stations?.length} errorCode={errorCode} onRetry={refetch} />}
         renderItem={({ item, index }) => (
           <View style={[styles.row, index === 0 && styles.firstRow, index === matches.length - 1 && styles.lastRow]}>
             {index > 0 && <Divider />}
@@ -86,14 +88,15 @@ export function StationList({ title, selectedId, onSelect }: StationListProps): 
 }
 
 interface EmptyListProps {
-  hasStations: boolean;
+  /** Before the search filter. Undefined until the list has loaded. */
+  stationCount: number | undefined;
   errorCode: string | undefined;
   onRetry(): void;
 }
 
-function EmptyList({ hasStations, errorCode, onRetry }: EmptyListProps): ReactNode {
+function EmptyList({ stationCount, errorCode, onRetry }: EmptyListProps): ReactNode {
   const styles = useStyles();
-  if (hasStations) {
+  if (stationCount) {
     return (
       <EmptyState
         icon={MagnifyingGlassIcon}
@@ -102,11 +105,11 @@ function EmptyList({ hasStations, errorCode, onRetry }: EmptyListProps): ReactNo
       />
     );
   }
-  if (errorCode) {
+  if (errorCode || stationCount === 0) {
     return (
       <EmptyState
         icon={BroadcastIcon}
-        title="Couldn't load stations"
+        title="Couldn’t load stations"
         message={errorCode === 'unreachable' ? 'Check your connection.' : 'Station radar is unavailable right now.'}
         action={{ label: 'Try again', onPress: onRetry }}
       />

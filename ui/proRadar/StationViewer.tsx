@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { RadarSite } from '@/core/stations/selection';
 import { STATIONS_SOURCE } from '@/core/stations/sources';
+import { useEntitlementRecheck } from '@/state/premium/useEntitlementSync';
 import { useStationLoop } from '@/state/stations/useStationLoop';
 import { useStationSelection } from '@/state/stations/useStationSelection';
 import { useSourceQuery } from '@/state/useSourceQuery';
@@ -21,7 +22,8 @@ import { StatusBarScrim } from '@/ui/map/StatusBarScrim';
 import { WeatherMap } from '@/ui/map/WeatherMap';
 import { useBottomClearance } from '@/ui/navigation/tabBarLayout';
 
-import { GateMarker, GateReadingPanel } from './GateReadingPanel';
+import { GateMarker } from './GateMarker';
+import { GateReadingPanel } from './GateReadingPanel';
 import { RangeRings } from './RangeRings';
 import { ScanNotice } from './ScanNotice';
 import { ScanPanel } from './ScanPanel';
@@ -44,6 +46,7 @@ export function StationViewer({ site }: { site: RadarSite }): ReactNode {
   const loop = useStationLoop({ stationId: site.id, product, tilt });
   const frame = loop.frames[loop.frameIndex];
   const antenna = loop.scan.data?.station ?? site;
+  useEntitlementRecheck(loop.scan.errorCode);
 
   const [press, setPress] = useState<MapPress | null>(null);
   const [target, setTarget] = useState({ center: site, zoom: STATION_ZOOM });

@@ -57,7 +57,7 @@ export function TiltControl({ tilts, tilt, onChange }: TiltControlProps): ReactN
       <Sheet
         isOpen={isSheetOpen}
         title="Tilt"
-        subtitle="The beam's angle above the horizon"
+        subtitle="The beam’s angle above the horizon"
         onClose={() => setIsSheetOpen(false)}
       >
         <TiltOptions tilts={tilts} tiltIndex={tiltIndex} onSelect={selectTilt} />

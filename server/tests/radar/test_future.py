@@ -98,6 +98,12 @@ async def test_image_that_was_never_listed_is_refused(client, path, expected):
     assert (await client.get(f"/radar/future/{path}.png")).status_code == expected
 
 
+async def test_image_beyond_the_pole_is_refused(client, runtime, clock):
+    store_radar_frames(runtime, *TOPEKA)
+
+    assert (await client.get(f"/radar/future/{clock.time.timestamp():.0f}/0/512/5.png")).status_code == 404
+
+
 async def test_rendering_has_a_global_limit(client, runtime, monkeypatch):
     monkeypatch.setattr("rainsweep.radar.future.RENDER_LIMIT", RateLimitItemPerMinute(6))
     store_radar_frames(runtime, *TOPEKA, wide=True)

@@ -4,7 +4,7 @@ from PIL import Image
 
 from rainsweep.radar.images import build_palette_image, encode_png
 from rainsweep.radar.store import RadarStore
-from tests.support.radar import TOPEKA, build_rain_band, fetch_error, fetch_summary, request_forecast
+from tests.support.radar import DRY, TOPEKA, build_rain_band, fetch_error, fetch_summary, request_forecast
 
 CORRUPT_TILE = {"content": encode_png(build_palette_image(np.full((512, 512), 54 + 32, np.uint8)))}
 UNUSABLE_RESPONSES = {
@@ -146,6 +146,49 @@ async def test_corrupt_tile_is_not_requested_on_every_run(first_result, run_inge
     await run_ingestion()
 
     assert upstream.count_requests(upstream.get_frame_path(0)) == 4
+
+
+@pytest.fixture
+async def ingest_dropout(add_alert_device, run_ingestion, upstream, clock):
+    upstream.compute_dbz = build_rain_band(arrival_minutes=-200, duration_minutes=400)
+    await add_alert_device(*TOPEKA)
+    await run_ingestion()
+    upstream.compute_dbz = DRY
+
+    async def ingest_empty_frames(frame_count):
+        for _ in range(frame_count):
+            clock.advance_time(minutes=10)
+            await run_ingestion()
+
+    return ingest_empty_frames
+
+
+async def test_one_empty_frame_does_not_end_widespread_rain(ingest_dropout, client):
+    await ingest_dropout(frame_count=1)
+
+    assert (await fetch_summary(client))["status"] == "raining"
+
+
+async def test_lasting_dropout_is_unavailable_instead_of_dry(ingest_dropout, client):
+    await ingest_dropout(frame_count=3)
+
+    assert (await request_forecast(client)).status_code == 503
+
+
+async def test_empty_frames_count_as_dry_after_an_hour(ingest_dropout, client):
+    await ingest_dropout(frame_count=8)
+
+    assert (await fetch_summary(client))["status"] == "dry"
+
+
+async def test_minutes_count_from_now_when_the_provider_is_late(add_alert_device, run_ingestion, upstream, client):
+    upstream.compute_dbz = build_rain_band(15, 40)
+    upstream.response_by_path_fragment["weather-maps.json"] = {"json": upstream.build_index([-50, -40, -30, -20])}
+    await add_alert_device(*TOPEKA)
+
+    await run_ingestion()
+
+    assert (await fetch_summary(client))["startsInMin"] == pytest.approx(15, abs=5)
 
 
 async def test_index_that_stopped_advancing_fails_the_job(run_ingestion, upstream, client):

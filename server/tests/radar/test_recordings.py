@@ -5,10 +5,10 @@ from datetime import UTC, datetime
 import numpy as np
 import pytest
 
-from rainsweep.radar.downloader import decode_plausible_tile
 from rainsweep.radar.grid import RadarGrid
-from rainsweep.radar.images import decode_coverage_tile
+from rainsweep.radar.images import decode_coverage_tile, decode_radar_tile
 from rainsweep.radar.palette import NO_ECHO_DBZ, UNKNOWN_CODE, convert_codes_to_dbz
+from rainsweep.radar.quality import reject_constant_block
 from tests.support.radar import fetch_summary
 
 pytestmark = pytest.mark.recorded
@@ -17,7 +17,9 @@ PHILLIP_ISLAND = (-38.48, 145.24)
 
 
 def read_dbz(path):
-    return convert_codes_to_dbz(decode_plausible_tile(path.read_bytes(), 512 if "_512_" in path.name else 256))
+    codes = decode_radar_tile(path.read_bytes(), 512 if "_512_" in path.name else 256)
+    reject_constant_block(codes)
+    return convert_codes_to_dbz(codes)
 
 
 def locate_pixel(lat, lon):

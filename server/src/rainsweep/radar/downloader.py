@@ -3,6 +3,7 @@
 import asyncio
 import time
 from collections.abc import Callable, Sequence
+from functools import partial
 from http import HTTPStatus
 
 import numpy as np
@@ -13,7 +14,7 @@ from rainsweep.radar.grid import Tile
 from rainsweep.radar.images import decode_coverage_tile, decode_radar_tile
 from rainsweep.radar.palette import UNKNOWN_CODE, PixelCodes
 from rainsweep.radar.provider import IndexFrame, RadarIndex
-from rainsweep.radar.quality import reject_constant_block
+from rainsweep.radar.quality import reject_constant_block, reject_dropout
 from rainsweep.radar.store import RadarStore
 from rainsweep.runtime import Runtime
 from rainsweep.upstream.client import UpstreamError
@@ -24,16 +25,12 @@ RUN_TIMEOUT_SECONDS = 25
 COVERAGE_PERIOD_SECONDS = 24 * 3600
 # Tiles that keep failing would otherwise use up the budget of every run.
 UNUSABLE_TILE_RETRY_DELAY_SECONDS = 120
+# After a longer gap, the rain of the previous frame can have ended.
+MAX_DROPOUT_SECONDS = 3600
 
 
 def create_error_cache(runtime: Runtime) -> TTLCache[str, Exception]:
     return TTLCache(10_000, UNUSABLE_TILE_RETRY_DELAY_SECONDS, lambda: runtime.get_time().timestamp())
-
-
-def decode_plausible_tile(png: bytes, tile_size: int) -> PixelCodes:
-    codes = decode_radar_tile(png, tile_size)
-    reject_constant_block(codes)
-    return codes
 
 
 class TileDownloader:
@@ -89,10 +86,19 @@ class TileDownloader:
         # Oldest first: a request that waits for the newest frame then finds the whole history.
         for frame in frames:
             url = self._index.build_frame_url(frame, tile, self._settings)
-            codes = await self._fetch_tile(url, decode_plausible_tile, reserved_count) if has_radar else coverage
+            decode_tile = partial(self._decode_plausible_tile, frame, tile)
+            codes = await self._fetch_tile(url, decode_tile, reserved_count) if has_radar else coverage
             if codes is not None:
                 await asyncio.to_thread(self._store.frames.write_tile, frame.time, tile, np.maximum(codes, coverage))
                 self.stored_count += 1
+
+    def _decode_plausible_tile(self, frame: IndexFrame, tile: Tile, png: bytes, tile_size: int) -> PixelCodes:
+        codes = decode_radar_tile(png, tile_size)
+        reject_constant_block(codes)
+        previous_codes = self._store.frames.read_newest_tile(tile, frame.time - MAX_DROPOUT_SECONDS, frame.time)
+        if previous_codes is not None:
+            reject_dropout(codes, previous_codes)
+        return codes
 
     async def _download_coverage(self, tile: Tile, reserved_count: int) -> PixelCodes | None:
         url = self._index.build_coverage_url(tile, self._settings)

@@ -56,6 +56,8 @@ class FutureImageCache:
 
     async def _render_image(self, timestamp: int, column: int, row: int, lead_minutes: int) -> EncodedBody:
         area = FutureArea(self._service.store.grid, column, row)
+        if not area.is_inside_world:
+            raise NotFoundError("frame_not_found", f"Column {column} and row {row} are outside the radar grid.")
         frames = [await self._load_region_frame(region, timestamp, lead_minutes) for region in area.list_regions()]
         async with self._service.computation_limit:
             png = await asyncio.to_thread(lambda: encode_png(build_palette_image(area.join_region_frames(frames))))

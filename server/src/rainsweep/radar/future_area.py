@@ -35,6 +35,10 @@ class FutureArea:
     def top(self) -> int:
         return self.row * CENTER_STEP - IMAGE_HEIGHT // 2
 
+    @property
+    def is_inside_world(self) -> bool:
+        return max(self.column, self.row) * CENTER_STEP <= self.grid.world_size
+
     def compute_corners(self) -> CornerCoordinates:
         west, east = convert_x_to_lon([self.left, self.left + IMAGE_WIDTH], self.grid.world_size).tolist()
         north, south = convert_y_to_lat([self.top, self.top + IMAGE_HEIGHT], self.grid.world_size).tolist()

@@ -59,7 +59,8 @@ async def find_current_precipitation(runtime: Runtime, lat: float, lon: float) -
     status = await service.read_status((region,))
     if not status.is_usable:
         return None
-    region_forecast = await service.load_forecast(region, status.history)
+    # A caller's timeout would otherwise discard the nowcast, and each later request would start it again.
+    region_forecast = await asyncio.shield(service.load_forecast(region, status.history))
     mm_per_hr, probability, is_snow = await _forecast_point(region_forecast, lat, lon, runtime.get_time())
     if not is_forecast_known(mm_per_hr):
         return None

@@ -54,8 +54,13 @@ class TileStore:
             return None
         return np.frombuffer(content, np.uint8).reshape(tile_size, tile_size)
 
-    def read_newest_tile(self, tile: Tile) -> PixelCodes | None:
-        return next((self.read_tile(timestamp, tile) for timestamp in self.find_timestamps([tile])), None)
+    def read_newest_tile(
+        self, tile: Tile, min_timestamp: float = 0, max_timestamp: float = math.inf
+    ) -> PixelCodes | None:
+        for timestamp in self.find_timestamps([tile]):
+            if min_timestamp <= timestamp <= max_timestamp:
+                return self.read_tile(timestamp, tile)
+        return None
 
     def read_pixels(self, timestamp: int, bounds: PixelBounds) -> PixelCodes:
         """Pixels without a tile are unknown."""

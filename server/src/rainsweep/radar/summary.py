@@ -35,11 +35,6 @@ def get_current_rate(mm_per_hr: FloatArray) -> float:
     return float(round_values(mm_per_hr[:2]).max())
 
 
-def format_onset_headline(intensity: RainIntensity, precipitation_type: PrecipitationType, start_minute: int) -> str:
-    start = f"in {start_minute} min" if start_minute > 0 else "now"
-    return f"{intensity.capitalize()} {precipitation_type} {start}"
-
-
 def format_duration(run: RainRun) -> str:
     return f"Lasting {_format_run_length(run)}"
 
@@ -74,7 +69,7 @@ def _summarize_run(
         duration_min=run.duration_minutes,
         reaches_minute_60=run.reaches_minute_60,
         label=f"{precipitation_type.capitalize()} {timing}",
-        headline=format_onset_headline(headline_intensity, precipitation_type, run.start_minute),
+        headline=f"{headline_intensity.capitalize()} {precipitation_type} {'now' if is_raining else timing}",
         detail=detail,
     )
 

@@ -41,11 +41,36 @@ def list_labels(query, origin=None):
         ("02134", "Allston, Massachusetts 02134, United States"),
         ("02134-1001", "Allston, Massachusetts 02134, United States"),
         ("Allston, MA 02134", "Allston, Massachusetts 02134, United States"),
+        ("Topeka, KS 66603, USA", "Topeka, Kansas 66603, United States"),
         ("Paris 75001", "Paris, Île-de-France, France"),
+        ("10115 Berlin", "Berlin, State of Berlin, Germany"),
+        ("w palm beach", "West Palm Beach, Florida, United States"),
     ],
 )
 def test_first_result_is_the_intended_location(query, expected):
     assert list_labels(query)[0] == expected
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("350 Fifth Avenue, New York, NY 10118", "New York, New York 10118, United States"),
+        ("123 Main St Topeka KS", "Topeka, Kansas, United States"),
+        ("221B Baker Street, London", "London, England, United Kingdom"),
+    ],
+)
+def test_street_address_gives_its_town(query, expected):
+    assert list_labels(query)[0] == expected
+
+
+@pytest.mark.parametrize(("query", "expected"), [("texas", "Houston"), ("Hawaii", "Honolulu"), ("japan", "Tokyo")])
+def test_state_or_country_gives_its_largest_town(query, expected):
+    assert find_locations(query)[0].name == expected
+
+
+@pytest.mark.parametrize("query", ["topkea", "toppeka", "topwka ks", "tpeka, kansas"])
+def test_one_mistyped_letter_is_corrected(query):
+    assert list_labels(query)[0] == "Topeka, Kansas, United States"
 
 
 def test_larger_town_ranks_first_without_an_origin():
@@ -60,7 +85,7 @@ def test_results_are_limited_and_distinguishable():
     assert len(set(list_labels("san jose"))) == len(list_labels("san jose")) == 10
 
 
-@pytest.mark.parametrize("query", ["", "   ", "%", "\x00", "qqqqzz", "00000", "91, 10", "10, 181"])
+@pytest.mark.parametrize("query", ["", "   ", "%", "\x00", "qqqqzz", "00000", "91, 10", "10, 181", "10 Downing Street"])
 def test_query_without_a_match_has_no_results(query):
     assert find_locations(query) == []
 
@@ -73,6 +98,10 @@ def test_query_without_a_match_has_no_results(query):
         "(39.05,\u221295.68)",
         "39.05° N, 95.68° W",
         "95.68W 39.05N",
+        "N39.05 W95.68",
+        "N 39° 03.000' W 095° 40.800'",
+        "39,05 -95,68",
+        "39,05° N, 95,68° W",
         "39°03'00\"N 95°40'48\"W",
         "39° 3\u2032 0\u2033 N, 95° 40\u2032 48\u2033 W",
     ],

@@ -10,11 +10,16 @@ NUMBER = r"\d{1,3}(?:\.\d+)?"
 # Groups: sign, degrees, minutes, seconds, hemisphere. anyascii writes the degree sign as "deg".
 ANGLE = rf"""([+-]?)({NUMBER})(?: ?deg(?: ?({NUMBER})'(?: ?({NUMBER})(?:"|''))?)?)? ?([nsew]?)"""
 COORDINATES_PATTERN = re.compile(rf"[(\[]?{ANGLE}[ ,;/]+{ANGLE}[)\]]?")
+LEADING_HEMISPHERES_PATTERN = re.compile(r"^([nsew]) ?(\d.*?)[ ,;/]+([nsew]) ?(\d.*)$")
+DECIMAL_COMMAS_PATTERN = re.compile(r"^([^.,]*\d),(\d[^.]*[ ,;/][+-]?\d+),(\d[^.,]*)$")
 
 
 def parse_coordinates(text: str) -> Coordinates | None:
     """Accept `39.05, -95.68`, `39.05° N, 95.68° W` and `39°03'00"N 95°40'48"W`. Return None for other text."""
-    match = COORDINATES_PATTERN.fullmatch(" ".join(anyascii(text).lower().split()))
+    text = " ".join(anyascii(text).lower().split())
+    text = LEADING_HEMISPHERES_PATTERN.sub(r"\2\1 \4\3", text)
+    text = DECIMAL_COMMAS_PATTERN.sub(r"\1.\2.\3", text)
+    match = COORDINATES_PATTERN.fullmatch(text)
     if match is None:
         return None
     lat_groups, lon_groups = match.groups("0")[:5], match.groups("0")[5:]

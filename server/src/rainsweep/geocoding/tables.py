@@ -1,5 +1,6 @@
 """Reads the bundled tables as NumPy record arrays, which load faster and use less memory than objects."""
 
+from collections.abc import Collection
 from pathlib import Path
 
 import numpy as np
@@ -31,3 +32,8 @@ class PrefixIndex:
         start = self._keys.searchsorted(key)
         end = self._keys.searchsorted(key.ljust(key_length, b"\xff"), side="right")
         return self._table[start:end], self._keys[start:end] == key
+
+    def select_known_keys(self, keys: Collection[str]) -> list[str]:
+        encoded_keys = np.array(sorted(keys), self._keys.dtype)
+        is_known = self._keys.take(self._keys.searchsorted(encoded_keys), mode="clip") == encoded_keys
+        return [key.decode() for key in encoded_keys[is_known]]

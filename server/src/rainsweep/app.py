@@ -4,14 +4,14 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
-from fastapi import Depends, FastAPI
+from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import Lifespan
 
 from rainsweep.alerts.router import router as alerts_router
 from rainsweep.api.access_log import AccessLogMiddleware
 from rainsweep.api.errors import ErrorBody, register_error_handlers
-from rainsweep.api.rate_limit import limit_request_rate
+from rainsweep.api.rate_limit import RateLimitMiddleware
 from rainsweep.devices.router import router as devices_router
 from rainsweep.forecast.router import router as forecast_router
 from rainsweep.geocoding.router import router as geocoding_router
@@ -30,14 +30,15 @@ from rainsweep.watch.router import router as watch_router
 
 MAX_REQUEST_BODY_BYTES = 65_536
 
+# A request is matched against these in order, so the layers, which every open map polls, come first.
 ROUTERS = [
+    *(layer.router for layer in LAYERS),
     health_router,
     devices_router,
     places_router,
     geocoding_router,
     radar_router,
     forecast_router,
-    *(layer.router for layer in LAYERS),
     alerts_router,
     push_router,
     premium_router,
@@ -53,16 +54,18 @@ def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         title="Rainsweep",
         version=version("rainsweep"),
         lifespan=lifespan,
-        dependencies=[Depends(limit_request_rate)],
         responses={"4XX": {"model": ErrorBody}, 503: {"model": ErrorBody}},
         # The operation id becomes the function name in the app's generated client.
         generate_unique_id_function=lambda route: route.name,
         # Both documentation pages load their scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
+        # Its spans would record query strings, which hold coordinates.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     register_error_handlers(app)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
+    app.add_middleware(RateLimitMiddleware)
     app.add_middleware(AccessLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)

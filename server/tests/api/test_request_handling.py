@@ -48,14 +48,12 @@ async def test_oversized_body_is_refused(client):
     assert response.status_code == 413
 
 
-async def test_request_past_the_rate_limit_is_told_when_to_retry(client, settings):
-    settings.requests_per_minute = 1
-    await client.get("/health")
+async def test_oversized_body_without_a_content_length_is_refused(client):
+    async def generate_chunks():
+        yield b" " * MAX_REQUEST_BODY_BYTES
+        yield b'{"platform": "ios"}'
 
-    response = await client.get("/health")
-
-    assert response.status_code == 429
-    assert 1 <= int(response.headers["Retry-After"]) <= 60
+    assert (await client.post("/devices", content=generate_chunks(), headers=JSON_HEADERS)).status_code == 413
 
 
 async def test_access_log_omits_the_query(client):

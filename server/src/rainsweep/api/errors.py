@@ -9,7 +9,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
 
-from rainsweep.api.schemas import ApiModel
+from rainsweep.api.schemas import ApiModel, describe_validation_errors
 
 logger = structlog.get_logger()
 
@@ -28,6 +28,9 @@ class ApiError(Exception):
         super().__init__(message)
         self.code = code
         self.headers = headers or {}
+
+    def build_response(self) -> JSONResponse:
+        return build_error_response(self.status_code, self.code, str(self), **self.headers)
 
 
 class UnauthorizedError(ApiError):
@@ -66,7 +69,7 @@ def build_error_response(status_code: int, code: str, message: str, **headers: s
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
-        return build_error_response(error.status_code, error.code, str(error), **error.headers)
+        return error.build_response()
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
@@ -74,9 +77,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
-        # The default handler echoes the input, which fails to serialize for NaN or a lone surrogate.
-        problems = [f"{'.'.join(map(str, item['loc']))}: {item['msg']}" for item in error.errors()]
-        return build_error_response(422, "invalid_request", "; ".join(problems))
+        return build_error_response(422, "invalid_request", describe_validation_errors(error.errors()))
 
     @app.exception_handler(sqlalchemy_errors.OperationalError)
     @app.exception_handler(sqlalchemy_errors.TimeoutError)

@@ -1,6 +1,7 @@
 """Building blocks of request and response bodies."""
 
-from typing import Annotated
+from collections.abc import Iterable, Mapping
+from typing import Annotated, Any
 
 from pydantic import BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
@@ -27,3 +28,8 @@ class ApiModel(BaseModel):
 class Coordinates(ApiModel):
     lat: Latitude
     lon: Longitude
+
+
+def describe_validation_errors(errors: Iterable[Mapping[str, Any]]) -> str:
+    """Omits the input, which can be personal, and which fails to serialize for NaN or a lone surrogate."""
+    return "; ".join(f"{'.'.join(map(str, error['loc'])) or 'body'}: {error['msg']}" for error in errors)

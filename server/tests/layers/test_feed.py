@@ -69,7 +69,7 @@ async def test_change_invalidates_the_cached_response(client, runtime, upstream,
     async def is_layer_empty():
         return (await client.get("/layers/quakes")).json()["quakes"] == []
 
-    monkeypatch.setattr("rainsweep.layers.responses.CACHE_TTL_SECONDS", 3600)
+    monkeypatch.setattr("rainsweep.layers.cache.CACHE_TTL_SECONDS", 3600)
     await run_job(runtime, JOB)
     assert not await is_layer_empty()
     upstream.set_response(QUAKES_URL, content=encode_features())

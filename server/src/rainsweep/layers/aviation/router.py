@@ -7,7 +7,7 @@ from rainsweep.api.caching import build_public_response, encode_json_body
 from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.layers.aviation.feeds import LAYER_ID
 from rainsweep.layers.aviation.schemas import AirportBounds, Airports, AviationAdvisories
-from rainsweep.layers.aviation.service import AirportCache, build_advisories
+from rainsweep.layers.aviation.service import build_advisories, find_airports
 from rainsweep.layers.responses import serve_layer
 
 router = APIRouter(prefix="/layers/aviation", tags=["layers"])
@@ -24,5 +24,5 @@ async def get_airports(
     request: Request, runtime: CurrentRuntime, bounds: Annotated[AirportBounds, Query()]
 ) -> Response:
     """Airports within the bounds that have a recent METAR."""
-    airports = await runtime.get_component(AirportCache).find_airports(bounds)
+    airports = await find_airports(runtime, bounds)
     return build_public_response(request, await asyncio.to_thread(encode_json_body, airports), max_age_seconds=0)

@@ -4,8 +4,8 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Path, Request, Response
 
 from rainsweep.api.dependencies import CurrentRuntime
-from rainsweep.api.errors import NotFoundError, UnavailableError
-from rainsweep.layers.responses import serve_layer
+from rainsweep.api.errors import NotFoundError
+from rainsweep.layers.responses import build_unavailable_error, serve_layer
 from rainsweep.layers.storms.schemas import STORM_ID_PATTERN, Storm, StormsResponse, StormSummary
 from rainsweep.layers.storms.service import FEED_BY_AGENCY, ActiveStorms, load_active_storms
 from rainsweep.premium.auth import get_premium_device
@@ -21,7 +21,7 @@ async def require_active_storms(runtime: Runtime) -> ActiveStorms:
     async with runtime.create_session() as session:
         active_storms = await load_active_storms(session, runtime.get_time())
     if not active_storms.updated_at_by_agency:
-        raise UnavailableError("layer_unavailable", "No storm feed has been ingested.")
+        raise build_unavailable_error(*(feed.name for feed in FEED_BY_AGENCY.values()))
     return active_storms
 
 

@@ -3,10 +3,9 @@
 from dataclasses import dataclass
 
 import shapely
-from async_lru import alru_cache
 
-from rainsweep.layers.layer import LAYER_CHANGED_TOPIC
-from rainsweep.layers.responses import CACHE_TTL_SECONDS, build_unavailable_error
+from rainsweep.layers.cache import LayerCache
+from rainsweep.layers.responses import build_unavailable_error
 from rainsweep.layers.warnings.feed import WARNINGS_FEED
 from rainsweep.layers.warnings.schemas import PointWarningsResponse
 from rainsweep.layers.warnings.service import ActiveWarnings, load_active_warnings
@@ -20,26 +19,16 @@ class WarningIndex:
     tree: shapely.STRtree
 
 
-class WarningIndexCache:
-    def __init__(self, runtime: Runtime) -> None:
-        self._runtime = runtime
-        self.get_index = alru_cache(maxsize=1, ttl=CACHE_TTL_SECONDS)(self._build_index)
-        runtime.notifications.subscribe_to_topic(LAYER_CHANGED_TOPIC, self._invalidate_index)
-
-    def _invalidate_index(self, layer_id: str) -> None:
-        if layer_id == WARNINGS_FEED.layer_id:
-            self.get_index.cache_clear()
-
-    async def _build_index(self) -> WarningIndex:
-        async with self._runtime.create_session() as session:
-            active = await load_active_warnings(session, self._runtime.get_time())
-        if active is None:
-            raise build_unavailable_error(WARNINGS_FEED.name)
-        return WarningIndex(active, shapely.STRtree([warning.area for warning in active.warnings]))
+async def build_warning_index(runtime: Runtime) -> WarningIndex:
+    async with runtime.create_session() as session:
+        active = await load_active_warnings(session, runtime.get_time())
+    if active is None:
+        raise build_unavailable_error(WARNINGS_FEED.name)
+    return WarningIndex(active, shapely.STRtree([warning.area for warning in active.warnings]))
 
 
 async def get_warning_index(runtime: Runtime) -> WarningIndex:
-    return await runtime.get_component(WarningIndexCache).get_index()
+    return await runtime.get_component(LayerCache).get_value(WARNINGS_FEED.layer_id, build_warning_index)
 
 
 async def find_warnings_at(runtime: Runtime, lat: float, lon: float) -> PointWarningsResponse:

@@ -26,3 +26,22 @@ def test_parse_feed_refuses_an_unknown_format():
     result = CliRunner().invoke(cli, ["parse-feed", "unknown", __file__])
 
     assert "FORMAT must be one of" in result.stderr
+
+
+def test_feed_url_without_a_scheme_is_refused_by_name():
+    environment = {"FEEDS__USGS_QUAKES": "quakes.test/all_month.geojson", "SIGNING_KEY": None}
+
+    assert "FEEDS__USGS_QUAKES" in CliRunner().invoke(cli, ["worker"], env=environment).stderr
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_reason"),
+    [("[]", "body: Input should be an object"), ('{"features": [{}]}', "missing key 'properties'")],
+)
+def test_parse_feed_names_the_fault_in_one_line(tmp_path, content, expected_reason):
+    path = tmp_path / "quakes.json"
+    path.write_text(content)
+
+    [line] = CliRunner().invoke(cli, ["parse-feed", "usgs-quakes", str(path)]).stderr.splitlines()
+
+    assert line.endswith(expected_reason)

@@ -3,7 +3,7 @@
 import asyncio
 import json
 from pathlib import Path
-from typing import Annotated, NoReturn, TypeVar
+from typing import Annotated, Any, NoReturn, TypeVar
 
 import typer
 import uvicorn
@@ -13,6 +13,7 @@ from pydantic import ValidationError
 from rainsweep.app import build_api, create_app
 from rainsweep.database.engine import DatabaseUnreachableError, check_database_connection
 from rainsweep.database.migrations import migrate_database
+from rainsweep.layers.parsing import describe_error
 from rainsweep.layers.registry import LAYERS
 from rainsweep.logs import configure_logging
 from rainsweep.operator.cli import operator_cli
@@ -24,6 +25,13 @@ from rainsweep.worker import run_worker
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 16_384
+SERVER_OPTIONS: dict[str, Any] = {
+    # At the info level uvicorn logs request URLs, which hold coordinates.
+    "log_level": "warning",
+    "access_log": False,
+    "ws_max_size": MAX_WEBSOCKET_MESSAGE_BYTES,
+    "ws_per_message_deflate": False,
+}
 PARSERS = {**{name: parser for layer in LAYERS for name, parser in layer.parsers.items()}, **STATION_PARSERS}
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -58,16 +66,7 @@ def start_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> 
     """Serve the HTTP and WebSocket API."""
     load_settings(Settings)
     uvicorn.run(
-        "rainsweep.cli:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=processes,
-        # At the info level uvicorn logs request URLs, which hold coordinates.
-        log_level="warning",
-        access_log=False,
-        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
-        ws_per_message_deflate=False,
+        "rainsweep.cli:create_production_app", factory=True, host=host, port=port, workers=processes, **SERVER_OPTIONS
     )
 
 
@@ -102,7 +101,7 @@ def parse_feed(
     try:
         feed = PARSERS[format_name](path.read_bytes())
     except ValueError as error:
-        exit_with_error(f"{path} is not valid {format_name}: {error}")
+        exit_with_error(f"{path} is not valid {format_name}: {describe_error(error)}")
     typer.echo(json.dumps([record.model_dump(mode="json") for record in feed.records], indent=2))
     if feed.skipped_count:
         typer.echo(f"Skipped invalid records: {feed.skipped_count}", err=True)

@@ -1,6 +1,7 @@
 """Configuration, read from environment variables. `__` separates a section from its field: RADAR__INDEX_URL."""
 
 from pathlib import Path
+from typing import Annotated
 
 from pydantic import Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -25,7 +26,7 @@ class Settings(DatabaseSettings):
     requests_per_minute: PositiveInt = 1800
     registrations_per_hour: PositiveInt = 120
     # URL by feed name, for example FEEDS__USGS_QUAKES. A layer without one reports that it is unavailable.
-    feeds: dict[str, str] = {}
+    feeds: dict[str, Annotated[str, Field(pattern=r"^https?://[^/\s]")]] = {}
 
     radar: RadarSettings = RadarSettings()
     forecast: ForecastSettings = ForecastSettings()

@@ -3,6 +3,8 @@
 import asyncio
 import signal
 
+import structlog
+
 from rainsweep.alerts.jobs import ALERT_JOBS
 from rainsweep.forecast.jobs import FORECAST_JOBS
 from rainsweep.jobs.pruning import PRUNE_JOB_LOG
@@ -15,10 +17,14 @@ from rainsweep.settings import Settings
 
 JOBS = [*RADAR_JOBS, *FORECAST_JOBS, *(job for layer in LAYERS for job in layer.jobs), *ALERT_JOBS, PRUNE_JOB_LOG]
 
+logger = structlog.get_logger()
+
 
 async def run_worker(settings: Settings, services: Services) -> None:
     stop_event = asyncio.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         asyncio.get_running_loop().add_signal_handler(signal_number, stop_event.set)
+    if disabled_job_names := [job.name for job in JOBS if not job.is_enabled(settings)]:
+        logger.warning("jobs_not_configured", jobs=disabled_job_names)
     async with open_runtime(settings, services) as runtime, schedule_jobs(runtime, JOBS):
         await stop_event.wait()

@@ -3,7 +3,7 @@ import gzip
 import pytest
 
 from rainsweep.api.schemas import Coordinates
-from rainsweep.layers.parsing import MAX_DECOMPRESSED_BYTES, ParsedFeed, decompress_body, parse_records
+from rainsweep.layers.parsing import MAX_DECOMPRESSED_BYTES, ParsedFeed, extract_content, parse_records
 
 
 def parse_latitude(lat):
@@ -23,16 +23,26 @@ def test_feed_of_only_invalid_items_is_an_error():
         parse_records([95, 96], parse_latitude)
 
 
+def test_irrelevant_item_does_not_turn_a_feed_of_invalid_items_into_an_empty_one():
+    with pytest.raises(ValueError, match="all 2 records are invalid"):
+        parse_records([None, 95, 96], parse_latitude)
+
+
+@pytest.mark.parametrize("encode_body", [bytes, gzip.compress], ids=["plain", "gzip"])
+def test_byte_order_mark_is_removed(encode_body):
+    assert extract_content(encode_body("content".encode("utf-8-sig"))) == b"content"
+
+
 @pytest.mark.parametrize("body", [b"content", gzip.compress(b"content")], ids=["plain", "gzip"])
 def test_body_is_decompressed_only_if_it_is_an_archive(body):
-    assert decompress_body(body) == b"content"
+    assert extract_content(body) == b"content"
 
 
 def test_truncated_archive_is_rejected():
     with pytest.raises(ValueError, match="not a complete gzip archive"):
-        decompress_body(gzip.compress(b"content")[:-4])
+        extract_content(gzip.compress(b"content")[:-4])
 
 
 def test_oversized_archive_is_rejected():
     with pytest.raises(ValueError, match="must expand to at most"):
-        decompress_body(gzip.compress(bytes(MAX_DECOMPRESSED_BYTES + 1), compresslevel=1))
+        extract_content(gzip.compress(bytes(MAX_DECOMPRESSED_BYTES + 1), compresslevel=1))

@@ -1,5 +1,6 @@
 """What every feed parser shares. A parser raises ValueError for an unusable body and skips an invalid record."""
 
+import codecs
 import gzip
 import io
 import zlib
@@ -8,7 +9,9 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import Any, Generic, TypeVar
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import BaseModel, ConfigDict, ValidationError
+
+from rainsweep.api.schemas import describe_validation_errors
 
 RecordT_co = TypeVar("RecordT_co", bound=BaseModel, covariant=True)
 ItemT = TypeVar("ItemT")
@@ -36,10 +39,13 @@ class FeatureCollection(BaseModel):
     properties: dict[str, Any] | None = None
 
 
-def decompress_body(body: bytes) -> bytes:
-    """Decompress a `.gz` file, which is served without Content-Encoding. Return any other body unchanged."""
-    if not body.startswith(GZIP_SIGNATURE):
-        return body
+def extract_content(body: bytes) -> bytes:
+    """Return `body` without a byte order mark, decompressed if it is a `.gz` file, which has no Content-Encoding."""
+    content = _decompress_archive(body) if body.startswith(GZIP_SIGNATURE) else body
+    return content.removeprefix(codecs.BOM_UTF8)
+
+
+def _decompress_archive(body: bytes) -> bytes:
     try:
         content = gzip.GzipFile(fileobj=io.BytesIO(body)).read(MAX_DECOMPRESSED_BYTES + 1)
     except (EOFError, gzip.BadGzipFile, zlib.error) as error:
@@ -50,7 +56,7 @@ def decompress_body(body: bytes) -> bytes:
 
 
 def parse_feature_collection(body: bytes) -> FeatureCollection:
-    return FeatureCollection.model_validate_json(decompress_body(body))
+    return FeatureCollection.model_validate_json(extract_content(body))
 
 
 def parse_epoch_milliseconds(milliseconds: float) -> datetime:
@@ -59,14 +65,22 @@ def parse_epoch_milliseconds(milliseconds: float) -> datetime:
 
 def parse_records(items: Iterable[ItemT], parse_item: Callable[[ItemT], RecordT_co | None]) -> ParsedFeed[RecordT_co]:
     """`parse_item` returns None for an item that is valid but irrelevant, and raises for an invalid one."""
-    results = []
+    records = []
     errors = []
     for item in items:
         try:
-            results.append(parse_item(item))
+            if (record := parse_item(item)) is not None:
+                records.append(record)
         except (ValueError, LookupError, TypeError, AttributeError, OverflowError) as error:
             errors.append(error)
     # An empty result would be drawn as "no hazards", although the format has probably changed.
-    if errors and not results:
-        raise ValueError(f"all {len(errors)} records are invalid, the first with: {errors[0]}")
-    return ParsedFeed([record for record in results if record is not None], len(errors))
+    if errors and not records:
+        raise ValueError(f"all {len(errors)} records are invalid, the first with: {describe_error(errors[0])}")
+    return ParsedFeed(records, len(errors))
+
+
+def describe_error(error: Exception) -> str:
+    """Return one line. Pydantic's own message has several, and that of a KeyError is only the key."""
+    if isinstance(error, ValidationError):
+        return describe_validation_errors(error.errors())
+    return f"missing key {error}" if isinstance(error, KeyError) else str(error)

@@ -8,7 +8,7 @@ from typing import get_args
 import airportsdata
 
 from rainsweep.layers.aviation.schemas import Airport, FlightCategory
-from rainsweep.layers.parsing import ParsedFeed, decompress_body, parse_records
+from rainsweep.layers.parsing import ParsedFeed, extract_content, parse_records
 
 UNKNOWN_LATITUDE = -99.99
 # OVX is an obscured sky, whose base is the vertical visibility.
@@ -22,7 +22,7 @@ def load_airport_names() -> dict[str, str]:
 
 def parse_metars(body: bytes) -> ParsedFeed[Airport]:
     try:
-        table = [row for row in csv.reader(io.StringIO(decompress_body(body).decode(errors="replace"))) if row]
+        table = [row for row in csv.reader(io.StringIO(extract_content(body).decode(errors="replace"))) if row]
     except csv.Error as error:
         raise ValueError(f"body is not CSV: {error}") from error
     if len(table) < 2 or "station_id" not in table[0]:

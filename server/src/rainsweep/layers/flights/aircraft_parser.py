@@ -6,7 +6,7 @@ from typing import Any, Literal
 from pydantic import AliasChoices, AwareDatetime, BaseModel, ConfigDict, Field
 
 from rainsweep.layers.flights.schemas import Aircraft
-from rainsweep.layers.parsing import ParsedFeed, decompress_body, parse_records
+from rainsweep.layers.parsing import ParsedFeed, extract_content, parse_records
 
 # The `dbFlags` bits of the FAA's privacy programmes: Privacy ICAO Address and Limiting Aircraft Data Displayed.
 PRIVACY_FLAGS = 4 | 8
@@ -45,7 +45,7 @@ class AircraftReport(PositionReport):
 
 def parse_aircraft(body: bytes) -> ParsedFeed[Aircraft]:
     """Aircraft without a callsign or position, and those whose owners asked for privacy, are left out."""
-    aircraft_list = AircraftList.model_validate_json(decompress_body(body))
+    aircraft_list = AircraftList.model_validate_json(extract_content(body))
     return parse_records(
         aircraft_list.aircraft, lambda item: _convert_report(AircraftReport.model_validate(item), aircraft_list.now)
     )

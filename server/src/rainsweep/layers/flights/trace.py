@@ -9,7 +9,7 @@ from pydantic import BaseModel, ConfigDict
 from rainsweep.api.schemas import Coordinates
 from rainsweep.geometry import MultiLineString, build_multi_line_string
 from rainsweep.layers.flights.schemas import Aircraft
-from rainsweep.layers.parsing import ParsedFeed, decompress_body, parse_records
+from rainsweep.layers.parsing import ParsedFeed, extract_content, parse_records
 
 # Across a longer gap, such as an ocean without receivers, a straight line would be a guess.
 MAX_GAP_SECONDS = 600
@@ -30,7 +30,7 @@ class TracePoint(Coordinates):
 
 
 def parse_trace(body: bytes) -> ParsedFeed[TracePoint]:
-    trace_file = TraceFile.model_validate_json(decompress_body(body))
+    trace_file = TraceFile.model_validate_json(extract_content(body))
 
     def parse_row(row: list[Any]) -> TracePoint:
         offset_seconds, lat, lon, altitude, _speed, _track, flags, *_ = row

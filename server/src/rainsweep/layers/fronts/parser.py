@@ -13,7 +13,7 @@ from rainsweep.layers.fronts.schemas import (
     PressureCenterKind,
     SurfaceFeature,
 )
-from rainsweep.layers.parsing import ParsedFeed, decompress_body, parse_records
+from rainsweep.layers.parsing import ParsedFeed, extract_content, parse_records
 
 # "342 PM EDT MON JUN 28 2021", "VALID 062818Z" (month, day, hour), the records and "$$".
 BULLETIN_PATTERN = re.compile(
@@ -36,7 +36,7 @@ PRESSURE_TOKENS = {str(pressure_mb) for pressure_mb in range(870, 1090)}
 
 
 def parse_surface_bulletin(body: bytes) -> ParsedFeed[SurfaceFeature]:
-    text = decompress_body(body).decode(errors="replace").upper()
+    text = extract_content(body).decode(errors="replace").upper()
     bulletin = BULLETIN_PATTERN.search(text)
     if bulletin is None:
         raise ValueError("bulletin must have an issue date followed by a VALID time")

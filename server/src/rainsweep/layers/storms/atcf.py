@@ -4,7 +4,7 @@ import re
 from datetime import UTC, datetime, timedelta
 
 from rainsweep.geometry import wrap_longitude
-from rainsweep.layers.parsing import ParsedFeed, decompress_body, parse_records
+from rainsweep.layers.parsing import ParsedFeed, extract_content, parse_records
 from rainsweep.layers.storms.schemas import TrackPoint
 from rainsweep.layers.storms.track import deduplicate_track
 
@@ -24,7 +24,7 @@ def parse_atcf_coordinate(text: str) -> float:
 
 
 def parse_atcf_track(body: bytes) -> ParsedFeed[TrackPoint]:
-    rows = [row for row in decompress_body(body).decode().splitlines() if row.strip()]
+    rows = [row for row in extract_content(body).decode().splitlines() if row.strip()]
     if not rows:
         raise ValueError("body must have at least one track row")
     feed = parse_records(rows, _parse_row)

@@ -122,7 +122,7 @@ def _parse_location(feature: dict[str, Any], alert: AlertProperties) -> tuple[Mu
 def _parse_area(geometry: dict[str, Any] | None) -> MultiPolygon:
     try:
         return build_multi_polygon(_list_polygons(geometry or {}))
-    except (LookupError, TypeError) as error:
+    except (LookupError, TypeError, OverflowError) as error:
         raise ValueError("geometry must be a GeoJSON Polygon, MultiPolygon or GeometryCollection") from error
 
 

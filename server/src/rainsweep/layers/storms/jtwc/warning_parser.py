@@ -3,7 +3,7 @@
 import re
 from datetime import datetime, timedelta
 
-from rainsweep.layers.parsing import ParsedFeed, decompress_body, parse_records
+from rainsweep.layers.parsing import ParsedFeed, extract_content, parse_records
 from rainsweep.layers.storms.atcf import parse_atcf_coordinate, parse_atcf_time
 from rainsweep.layers.storms.bulletin_text import reflow_paragraphs
 from rainsweep.layers.storms.classification import Basin, Classification
@@ -40,7 +40,7 @@ SOUTHERN_SEASON_START_MONTH = 7
 
 def parse_jtwc_storm(body: bytes) -> ParsedFeed[Storm]:
     """Return one storm, or none for a formation alert."""
-    text = decompress_body(body).decode(errors="replace")
+    text = extract_content(body).decode(errors="replace")
     if "NNNN" not in text:
         raise ValueError("warning must end with NNNN")
     if text.lstrip().startswith("ALERT"):

@@ -7,7 +7,7 @@ from pydantic import AwareDatetime, BaseModel, ValidationError
 
 from rainsweep.api.schemas import ApiModel
 from rainsweep.geometry import wrap_longitude
-from rainsweep.layers.parsing import ParsedFeed, decompress_body, parse_records
+from rainsweep.layers.parsing import ParsedFeed, extract_content, parse_records
 from rainsweep.layers.storms.classification import Classification
 from rainsweep.layers.storms.schemas import Storm, StormMovement
 from rainsweep.layers.storms.track import attach_track
@@ -64,7 +64,7 @@ class NhcListing(BaseModel):
 
 
 def parse_nhc_listings(body: bytes) -> ParsedFeed[NhcListing]:
-    return parse_records(StormList.model_validate_json(decompress_body(body)).active_storms, _parse_listing)
+    return parse_records(StormList.model_validate_json(extract_content(body)).active_storms, _parse_listing)
 
 
 def parse_nhc_storms(body: bytes) -> ParsedFeed[Storm]:

@@ -17,3 +17,9 @@ FEED_URLS = {name: UPSTREAM_URL + path for module in FEED_MODULES for name, path
 def include_upstream_routes(app: FastAPI, scenario: Scenario) -> None:
     for module in [radar, *FEED_MODULES]:
         app.include_router(module.create_router(scenario), prefix=UPSTREAM_PATH)
+
+
+def create_upstream_app(scenario: Scenario) -> FastAPI:
+    app = FastAPI(openapi_url=None)
+    include_upstream_routes(app, scenario)
+    return app

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isRadarDelayed } from '@/core/radar/timeline';
 import { useLocale } from '@/state/locale';
 import { useRadarLoop } from '@/state/radar/radarLoop';
 import { useRadarPlayback } from '@/state/radar/radarPlayback';
 import { useRadarNow } from '@/state/radar/useRadarNow';
+import { useTheme } from '@/theme';
 import { AppText } from '@/ui/common/AppText';
 import { FloatingPanel } from '@/ui/common/FloatingPanel';
 
@@ -13,14 +14,19 @@ import { FrameSlider } from './FrameSlider';
 import { LoopLengthButton, NextHourSwitch, PlayButton } from './PlaybackControls';
 import { describeStep } from './timelineText';
 
+// A subtitle that wrapped on some steps would make the panel's height jump during playback.
+const MIN_FULL_SUBTITLE_WIDTH = 350;
+
 export function PlaybackPanel(): ReactNode {
   const { latestTime, isInterrupted } = useRadarLoop();
   const { step, isPlaying, setIsPlaying } = useRadarPlayback();
   const { uses24HourClock } = useLocale();
   const now = useRadarNow();
-  const { title, subtitle } = step
+  const isNarrow = useWindowDimensions().width < MIN_FULL_SUBTITLE_WIDTH * useTheme().fontScale;
+  const status = isInterrupted ? 'Unavailable' : 'Loading…';
+  const { title, subtitle, shortSubtitle } = step
     ? describeStep(step, now, uses24HourClock)
-    : { title: 'Radar', subtitle: isInterrupted ? 'Unavailable' : 'Loading…' };
+    : { title: 'Radar', subtitle: status, shortSubtitle: status };
   const isForecast = step?.kind === 'forecast';
 
   return (
@@ -31,8 +37,12 @@ export function PlaybackPanel(): ReactNode {
           <AppText variant="value" numberOfLines={1}>
             {title}
           </AppText>
-          <AppText variant={isForecast ? 'strongCaption' : 'caption'} color={isForecast ? 'forecast' : 'secondaryText'}>
-            {subtitle}
+          <AppText
+            variant={isForecast ? 'strongCaption' : 'caption'}
+            color={isForecast ? 'forecast' : 'secondaryText'}
+            numberOfLines={1}
+          >
+            {isNarrow ? shortSubtitle : subtitle}
           </AppText>
         </View>
         <LoopLengthButton />

@@ -15,18 +15,21 @@ export const LABEL_BY_LOOP_MINUTES: Record<LayerPrefs['loopMinutes'], string> = 
 export interface StepText {
   title: string;
   subtitle: string;
+  /** For a narrow screen or large text. */
+  shortSubtitle: string;
 }
 
-function describeStepAge({ time, kind }: TimelineStep, now: number): string {
+export function describeStep({ time, kind }: TimelineStep, now: number, uses24HourClock: boolean): StepText {
+  const title = `${kind === 'blended' ? '~' : ''}${formatClockTime(time, uses24HourClock)}`;
   const ageMinutes = Math.floor((now - time) / MINUTE_MS);
-  if (kind === 'forecast') return ageMinutes < 0 ? `Forecast · in ${-ageMinutes} min` : 'Forecast';
-  if (kind === 'latest') return `Latest · ${formatAge(time, now)}`;
-  return ageMinutes > 0 && ageMinutes <= MAX_EXACT_AGE_MINUTES
-    ? `${formatDuration(ageMinutes)} ago`
-    : formatAge(time, now);
-}
-
-export function describeStep(step: TimelineStep, now: number, uses24HourClock: boolean): StepText {
-  const clockTime = formatClockTime(step.time, uses24HourClock);
-  return { title: step.kind === 'blended' ? `~${clockTime}` : clockTime, subtitle: describeStepAge(step, now) };
+  if (kind === 'forecast') {
+    return {
+      title,
+      subtitle: ageMinutes < 0 ? `Forecast · in ${-ageMinutes} min` : 'Forecast',
+      shortSubtitle: 'Forecast',
+    };
+  }
+  const isAgeExact = kind !== 'latest' && ageMinutes > 0 && ageMinutes <= MAX_EXACT_AGE_MINUTES;
+  const age = isAgeExact ? `${formatDuration(ageMinutes)} ago` : formatAge(time, now);
+  return { title, subtitle: kind === 'latest' ? `Latest · ${age}` : age, shortSubtitle: age };
 }

@@ -17,7 +17,7 @@ export function useStoredValue<Value>(definition: StoredValue<Value>): [Value, S
     (update) => {
       store
         .updateValue(definition, update instanceof Function ? update : () => update)
-        .catch(() => showToast("Couldn't save this change. Free up some storage and try again."));
+        .catch(() => showToast('Couldn’t save this change. Free up some storage and try again.'));
     },
     [store, definition, showToast],
   );

@@ -49,6 +49,6 @@ export function describeFiledRoute(flight: Flight): { title: string; subtitle: s
     case 'not_filed':
       return { title: 'No filed route', subtitle: 'We found no IFR flight plan for this flight.' };
     case 'unavailable':
-      return { title: 'Filed route unavailable', subtitle: "Flight plans can't be looked up right now." };
+      return { title: 'Filed route unavailable', subtitle: 'Flight plans can’t be looked up right now.' };
   }
 }

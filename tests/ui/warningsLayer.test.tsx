@@ -88,7 +88,7 @@ describe('in the sheet', () => {
     await pressSourceFeature('warnings', 'Tornado Warning');
 
     sourceLoader.setData(WARNING_MESSAGE_SOURCE, TORNADO_MESSAGE);
-    await pressControl('button', /Couldn't load the official text/);
+    await pressControl('button', /Couldn’t load the official text/);
 
     expect(screen.getByText('A tornado was located near Allen.')).toBeOnTheScreen();
   });

@@ -32,18 +32,18 @@ export function Notice({
   icon: NoticeIcon = ICON_BY_TONE[tone],
   action,
 }: NoticeProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const content = (
     <View
       accessible={!action}
       role={action ? undefined : 'alert'}
-      style={[styles.notice, { backgroundColor: applyOpacity(colors[tone], 0.1) }]}
+      style={[styles.notice, { backgroundColor: colors.card, borderColor: applyOpacity(colors[tone], 0.35) }]}
     >
-      <NoticeIcon size={18} weight="fill" color={colors[tone]} />
+      {!isLargeText && <NoticeIcon size={18} weight="fill" color={colors[tone]} />}
       <View style={styles.text}>
         <AppText variant="caption">{message}</AppText>
         {action && (
-          <AppText variant="strongCaption" style={styles.action}>
+          <AppText variant="strongCaption" color="accent">
             {action.label}
           </AppText>
         )}
@@ -54,7 +54,13 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12, borderRadius: RADIUS.inset },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 12,
+    borderWidth: 1,
+    borderRadius: RADIUS.inset,
+  },
   text: { flex: 1, gap: 2 },
-  action: { textDecorationLine: 'underline' },
 });

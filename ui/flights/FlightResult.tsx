@@ -25,7 +25,7 @@ export function FlightResult({ ident, query }: { ident: string; query: SourceQue
   const retryAction = { label: 'Try again', onPress: refetch };
 
   if (flight) {
-    const cause = isNotFound ? 'This flight has landed or is out of range.' : "Couldn't update this flight.";
+    const cause = isNotFound ? 'This flight has landed or is out of range.' : 'Couldn’t update this flight.';
     return (
       <>
         {errorCode && <Notice tone="caution" message={`${cause} Showing its last position.`} action={retryAction} />}
@@ -38,7 +38,7 @@ export function FlightResult({ ident, query }: { ident: string; query: SourceQue
       <EmptyState
         icon={AirplaneTiltIcon}
         title={`${ident} not found`}
-        message="Flights appear from shortly before takeoff until they land. Check the number, or try the operating airline's number or the callsign."
+        message="Flights appear from shortly before takeoff until they land. Check the number, or try the operating airline’s number or the callsign."
       />
     );
   }
@@ -46,7 +46,7 @@ export function FlightResult({ ident, query }: { ident: string; query: SourceQue
     return (
       <EmptyState
         icon={CloudSlashIcon}
-        title="Couldn't look up this flight"
+        title="Couldn’t look up this flight"
         message={MESSAGE_BY_ERROR_CODE[errorCode] ?? 'Flight data is unavailable right now.'}
         action={retryAction}
       />

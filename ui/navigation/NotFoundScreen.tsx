@@ -10,7 +10,7 @@ export function NotFoundScreen(): ReactNode {
     <Screen>
       <EmptyState
         icon={SignpostIcon}
-        title="This link doesn't lead anywhere"
+        title="This link doesn’t lead anywhere"
         message="It may be mistyped or out of date."
         action={{ label: 'Open the map', onPress: () => router.replace('/') }}
       />

@@ -23,7 +23,7 @@ export function WarningMessageText({ messageId }: { messageId: string }): ReactN
     return errorCode ? (
       <Notice
         tone="caution"
-        message="Couldn't load the official text."
+        message="Couldn’t load the official text."
         action={{ label: 'Try again', onPress: refetch }}
       />
     ) : (

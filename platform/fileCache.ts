@@ -27,6 +27,7 @@ export function createFileCache(): FileCache {
     },
 
     readText: (path) => new File(rootDirectory, path).text(),
+    readBytes: (path) => new File(rootDirectory, path).bytes(),
 
     async writeFile(path, content) {
       const destination = new File(rootDirectory, path);

@@ -16,7 +16,7 @@ export interface CachedLoop {
   /** Oldest first. */
   frames: CachedFrame[];
   /** False when part of the view has no tiles, where the map would look dry. */
-  isViewCovered: boolean;
+  isViewCached: boolean;
 }
 
 // Tiles this many zoom levels coarser keep the loop playing while sharper ones download.
@@ -55,6 +55,6 @@ export function selectCachedLoop(tiles: readonly CachedTile[], viewport: Viewpor
       frame.tileZoom >= tileZoom - MAX_ZOOM_DEFICIT,
   );
   return coveringFrames.length > 0
-    ? { frames: selectBestPerTime(coveringFrames, 'tileZoom'), isViewCovered: true }
-    : { frames: selectBestPerTime(frames, 'coveredFraction'), isViewCovered: false };
+    ? { frames: selectBestPerTime(coveringFrames, 'tileZoom'), isViewCached: true }
+    : { frames: selectBestPerTime(frames, 'coveredFraction'), isViewCached: false };
 }

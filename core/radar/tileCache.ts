@@ -46,6 +46,10 @@ export class TileCache {
     return this.tiles.some((tile) => tile.time === time && tile.z === z && tile.x === x && tile.y === y);
   }
 
+  readTile(tile: CachedTile): Promise<Uint8Array> {
+    return this.files.readBytes(this.getPath(tile));
+  }
+
   async writeTile(tile: CachedTile, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
     await this.files.writeFile(this.getPath(tile), bytes);
     const allTiles = this.hasTile(tile) ? this.tiles : [...this.tiles, tile];

@@ -5,6 +5,7 @@ export interface FileCache {
   /** File names, least recently written first. */
   listFiles(directory: string): Promise<string[]>;
   readText(path: string): Promise<string>;
+  readBytes(path: string): Promise<Uint8Array>;
   /** Atomic: after a failure, `path` does not hold a partial file. */
   writeFile(path: string, content: string | Uint8Array<ArrayBuffer>): Promise<void>;
   /** Does nothing if the file is missing. */

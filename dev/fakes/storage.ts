@@ -39,6 +39,11 @@ export function createMemoryFileCache(): MemoryFileCache {
       if (typeof content !== 'string') throw new Error(`${path} is not a text file`);
       return content;
     },
+    async readBytes(path) {
+      const content = contentByPath.get(path);
+      if (typeof content !== 'object') throw new Error(`${path} is not a binary file`);
+      return content;
+    },
     async writeFile(path, content) {
       // Deleting first keeps the keys in the order of their last write.
       contentByPath.delete(path);

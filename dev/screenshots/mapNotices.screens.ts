@@ -1,4 +1,5 @@
 import { API_URL } from '@/tests/browser/support/addresses';
+import { moveCamera } from '@/tests/browser/support/map';
 import { openApp } from '@/tests/browser/support/openApp';
 import { expect, test } from '@/tests/browser/support/test';
 
@@ -13,4 +14,11 @@ test('map with every layer unreachable', async ({ page }) => {
   await captureScreen(page, 'map-notices');
   await page.getByRole('button', { name: 'Legend' }).click();
   await captureScreen(page, 'map-notices-legend');
+});
+
+test('map outside radar coverage', async ({ page }) => {
+  await openApp(page);
+  await moveCamera(page, { center: { lat: 23, lon: 12 }, zoom: 5 });
+  await expect(page.getByText('No radar in this area')).toBeVisible();
+  await captureScreen(page, 'map-no-coverage');
 });

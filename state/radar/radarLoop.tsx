@@ -25,7 +25,7 @@ export interface RadarLoop {
   mountedFrames: (CachedFrame | ForecastFrame)[];
   coverageMask: PreloadedFrames<CachedFrame>;
   latestTime: number | undefined;
-  isViewCovered: boolean;
+  isViewCached: boolean;
   /** Offline, or the provider is slow or refusing: newer frames may exist than those shown. */
   isInterrupted: boolean;
   /** The index or the view's newest frame is loading, and is not yet slow. */
@@ -39,7 +39,7 @@ const RadarLoopContext = createContext<RadarLoop | null>(null);
 function useCachedLoop(cache: TileCache, viewport: Viewport | null): CachedLoop {
   const tiles = useSyncExternalStore(cache.subscribe, cache.getTiles);
   return useMemo(
-    () => (viewport ? selectCachedLoop(tiles, viewport) : { frames: [], isViewCovered: false }),
+    () => (viewport ? selectCachedLoop(tiles, viewport) : { frames: [], isViewCached: false }),
     [tiles, viewport],
   );
 }
@@ -58,7 +58,7 @@ export function RadarLoopProvider({ isEnabled, children }: PropsWithChildren<{ i
     downloadMinutes,
     isActive,
   );
-  const { frames, isViewCovered } = useCachedLoop(frameCache, viewport);
+  const { frames, isViewCached } = useCachedLoop(frameCache, viewport);
   const { frames: forecastFrames, errorCode: forecastErrorCode } = useForecastFrames(isEnabled && isNextHourVisible);
   const { readyFrames, mountedFrames } = usePreloadedFrames([
     ...selectLoopFrames(frames, loopMinutes),
@@ -75,9 +75,9 @@ export function RadarLoopProvider({ isEnabled, children }: PropsWithChildren<{ i
   );
 
   const latestTime = steps.find(({ kind }) => kind === 'latest')?.time;
-  const isBehind = isIndexLoading || !isViewCovered || (latestTime ?? 0) < (newestFrameTime ?? Infinity);
+  const isBehind = isIndexLoading || !isViewCached || (latestTime ?? 0) < (newestFrameTime ?? Infinity);
   const isSlow = useSustainedFlag(isActive && isBehind, SLOW_PROVIDER_DELAY_MS);
-  const isInterrupted = !isOnline || isIndexUnreachable || isSlow || (hasAttemptEnded && !isViewCovered);
+  const isInterrupted = !isOnline || isIndexUnreachable || isSlow || (hasAttemptEnded && !isViewCached);
   const isUpdating = isBehind && !isInterrupted;
 
   const loop = useMemo(
@@ -86,7 +86,7 @@ export function RadarLoopProvider({ isEnabled, children }: PropsWithChildren<{ i
       mountedFrames,
       coverageMask,
       latestTime,
-      isViewCovered,
+      isViewCached,
       isInterrupted,
       isUpdating,
       forecastErrorCode,
@@ -97,7 +97,7 @@ export function RadarLoopProvider({ isEnabled, children }: PropsWithChildren<{ i
       mountedFrames,
       coverageMask,
       latestTime,
-      isViewCovered,
+      isViewCached,
       isInterrupted,
       isUpdating,
       forecastErrorCode,

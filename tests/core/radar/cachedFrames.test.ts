@@ -21,7 +21,7 @@ it('plays coarser tiles of a frame until the sharper ones are complete', () => {
 it('keeps partial frames, and says so, when none covers the view', () => {
   const loop = selectCachedLoop(buildTiles(1), { ...VIEWPORT, zoom: 5 });
 
-  expect(loop).toMatchObject({ frames: [{ time: 1 }], isViewCovered: false });
+  expect(loop).toMatchObject({ frames: [{ time: 1 }], isViewCached: false });
 });
 
 it('gives a frame a new id when a tile in view arrives', () => {

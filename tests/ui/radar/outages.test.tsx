@@ -62,7 +62,7 @@ it('offers a retry instead of an empty map when nothing is cached', async () => 
   jest.spyOn(services.radar.provider, 'fetchIndex').mockRejectedValueOnce(new Error('unreachable'));
   await renderApp({ services });
 
-  await pressControl('button', /Couldn't load radar/);
+  await pressControl('button', /Couldn’t load radar/);
 
   expect(screen.getByText(/^Latest ·/)).toBeOnTheScreen();
 });

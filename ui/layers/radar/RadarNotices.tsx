@@ -7,6 +7,7 @@ import { formatTimestamp, SECOND_MS } from '@/core/time';
 import { useLocale } from '@/state/locale';
 import { useSelectedLocation } from '@/state/location/selectedLocation';
 import { useRadarLoop } from '@/state/radar/radarLoop';
+import { useIsViewOutsideCoverage } from '@/state/radar/useIsViewOutsideCoverage';
 import { useRadarNow } from '@/state/radar/useRadarNow';
 import { useLayerPrefs } from '@/state/useLayerPrefs';
 import { useSustainedFlag } from '@/state/useSustainedFlag';
@@ -27,18 +28,20 @@ function ForecastNotice(): ReactNode {
 }
 
 export function RadarNotices(): ReactNode {
-  const { latestTime, isViewCovered, isInterrupted, isUpdating, retryDownload } = useRadarLoop();
+  const { latestTime, isViewCached, isInterrupted, isUpdating, retryDownload } = useRadarLoop();
   const { uses24HourClock } = useLocale();
   const now = useRadarNow();
-  const isViewLoading = useSustainedFlag(!isViewCovered, LOADING_NOTICE_DELAY_MS);
+  const isViewLoading = useSustainedFlag(!isViewCached, LOADING_NOTICE_DELAY_MS);
+  const isOutsideCoverage = useIsViewOutsideCoverage();
   const retryAction = { label: 'Retry', onPress: retryDownload };
 
   if (latestTime === undefined) {
-    return isInterrupted && <MapNotice tone="caution" message="Couldn't load radar" action={retryAction} />;
+    return isInterrupted && <MapNotice tone="caution" message="Couldn’t load radar" action={retryAction} />;
   }
   const isDelayed = isRadarDelayed(latestTime, now);
   return (
     <>
+      {isOutsideCoverage && <MapNotice tone="caution" message="No radar in this area" />}
       {isUpdating && (isDelayed || isViewLoading) && <MapNotice icon={ClockIcon} message="Updating radar…" />}
       {!isUpdating && isDelayed && <MapNotice tone="caution" icon={ClockIcon} message="Radar delayed" />}
       {isInterrupted && (
@@ -48,7 +51,7 @@ export function RadarNotices(): ReactNode {
           message={`Data from ${formatTimestamp(latestTime, now, uses24HourClock)}`}
         />
       )}
-      {isInterrupted && !isViewCovered && (
+      {isInterrupted && !isViewCached && (
         <MapNotice tone="caution" message="Radar partly missing" action={retryAction} />
       )}
       <ForecastNotice />

@@ -6,6 +6,7 @@ from rainsweep.forecast.service import compute_forecast
 from rainsweep.forecast.settings import ForecastSettings
 from rainsweep.radar.service import RadarService
 from tests.support.model_cycles import accumulate_rain, store_model_cycle
+from tests.support.polling import wait_until
 from tests.support.radar import DRY, NO_COVERAGE, build_uniform_weather, store_radar_frames
 
 TOPEKA = (39.05, -95.68)
@@ -53,6 +54,21 @@ async def test_model_decides_when_radar_analysis_is_blocked(runtime):
     runtime.settings.forecast.radar_timeout_seconds = 0.05
 
     assert await compute_condition(runtime) == MODEL_CONDITION
+
+
+async def test_radar_analysis_that_timed_out_completes_for_later_requests(runtime):
+    store_radar_frames(runtime, *TOPEKA, DRY)
+    service = runtime.get_component(RadarService)
+    service.computation_limit = asyncio.Semaphore(0)
+    request = asyncio.create_task(compute_condition(runtime))
+    await wait_until(lambda: service.load_forecast.cache_info().tasks)
+    request.cancel()
+    await asyncio.wait([request])
+    service.computation_limit.release()
+
+    await compute_condition(runtime)
+
+    assert service.load_forecast.cache_info().misses == 1
 
 
 async def test_model_decides_when_radar_fails(runtime, monkeypatch):

@@ -1,13 +1,13 @@
 """GeoJSON geometry for responses, cut at the antimeridian, and great-circle distance."""
 
 from collections.abc import Sequence
-from typing import Literal
+from typing import Literal, Self
 
 import numpy as np
 import shapely
 from numpy.typing import ArrayLike, NDArray
 from shapely.affinity import translate
-from shapely.geometry import mapping, shape
+from shapely.geometry import shape
 from shapely.geometry.base import BaseGeometry
 
 from rainsweep.api.schemas import ApiModel
@@ -27,6 +27,15 @@ class MultiLineString(ApiModel):
 class MultiPolygon(ApiModel):
     type: Literal["MultiPolygon"]
     coordinates: list[list[list[list[float]]]]
+
+    @classmethod
+    def from_shapely(cls, area: BaseGeometry) -> Self:
+        """`area` is a Polygon or a MultiPolygon."""
+        polygons = shapely.get_parts(shapely.orient_polygons(area))
+        coordinates = [
+            [shapely.get_coordinates(ring).tolist() for ring in shapely.get_rings(part)] for part in polygons
+        ]
+        return cls(type="MultiPolygon", coordinates=coordinates)
 
     def to_shapely(self) -> BaseGeometry:
         return shape({"type": self.type, "coordinates": self.coordinates})
@@ -57,16 +66,11 @@ def build_multi_polygon(polygons: Sequence[Sequence[LonLatSequence]]) -> MultiPo
 
     Raises ValueError when they enclose no area.
     """
-    areas = [
-        shapely.difference(_build_ring_area(exterior), shapely.union_all([_build_ring_area(hole) for hole in holes]))
-        for exterior, *holes in polygons
-    ]
+    areas = [_build_polygon_area(exterior, holes) for exterior, *holes in polygons]
     area = shapely.set_precision(shapely.union_all(areas), COORDINATE_PRECISION_DEGREES)
     if area.is_empty:
         raise ValueError("polygons must enclose an area")
-    return MultiPolygon.model_validate(
-        mapping(shapely.orient_polygons(shapely.MultiPolygon(list(shapely.get_parts(area)))))
-    )
+    return MultiPolygon.from_shapely(area)
 
 
 def unwrap_longitudes(positions: LonLatSequence, min_count: int) -> NDArray[np.float64]:
@@ -78,6 +82,13 @@ def unwrap_longitudes(positions: LonLatSequence, min_count: int) -> NDArray[np.f
         raise ValueError("positions must have longitudes within ±540 and latitudes within ±90")
     points[:, 0] = np.unwrap(points[:, 0], period=360)
     return points
+
+
+def _build_polygon_area(exterior: LonLatSequence, holes: Sequence[LonLatSequence]) -> BaseGeometry:
+    area = _build_ring_area(exterior)
+    for hole in holes:
+        area = area.difference(_build_ring_area(hole))
+    return area
 
 
 def _build_ring_area(ring: LonLatSequence) -> BaseGeometry:

@@ -45,10 +45,6 @@ class NotFoundError(ApiError):
     status_code = 404
 
 
-class ConflictError(ApiError):
-    status_code = 409
-
-
 class InvalidRequestError(ApiError):
     status_code = 422
 

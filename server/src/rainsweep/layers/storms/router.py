@@ -5,6 +5,7 @@ from fastapi import APIRouter, Depends, Path, Request, Response
 
 from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.api.errors import NotFoundError
+from rainsweep.layers.cache import LayerCache
 from rainsweep.layers.responses import build_unavailable_error, serve_layer
 from rainsweep.layers.storms.schemas import STORM_ID_PATTERN, Storm, StormsResponse, StormSummary
 from rainsweep.layers.storms.service import FEED_BY_AGENCY, ActiveStorms, load_active_storms
@@ -50,7 +51,8 @@ async def get_storm(
     runtime: CurrentRuntime, storm_id: Annotated[str, Path(alias="stormId", pattern=STORM_ID_PATTERN)]
 ) -> Storm:
     """One storm with its forecast cone, forecast points and synopsis. Requires Premium."""
-    for storm in (await require_active_storms(runtime)).storms:
+    active_storms = await runtime.get_component(LayerCache).get_value("storms", require_active_storms)
+    for storm in active_storms.storms:
         if storm_id in (storm.id, storm.former_id):
             return storm
     raise NotFoundError("storm_not_found", f"No active storm has the id {storm_id}.")

@@ -5,7 +5,6 @@ import math
 
 import numpy as np
 import shapely
-from shapely.geometry import mapping
 from shapely.geometry.base import BaseGeometry
 
 from rainsweep.geometry import MultiPolygon
@@ -44,8 +43,7 @@ def simplify_zones(zones: BaseGeometry) -> MultiPolygon:
     tolerance = float(np.clip(diagonal * TOLERANCE_PER_DIAGONAL, *TOLERANCE_RANGE_DEGREES))
     # Without preserve_topology, the hundreds of islets in a coastal zone disappear.
     outline = shapely.set_precision(area.simplify(tolerance, preserve_topology=False), PRECISION_DEGREES)
-    parts = shapely.get_parts(area if outline.is_empty else outline)
-    return MultiPolygon.model_validate(mapping(shapely.orient_polygons(shapely.MultiPolygon(list(parts)))))
+    return MultiPolygon.from_shapely(area if outline.is_empty else outline)
 
 
 async def build_warnings_response(runtime: Runtime) -> WarningsResponse:

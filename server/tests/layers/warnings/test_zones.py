@@ -97,6 +97,12 @@ async def test_rate_limit_defers_the_remaining_zones(runtime, upstream, ingest_f
     assert len(list_zone_requests(upstream)) == zones.CONCURRENT_REQUEST_COUNT
 
 
+async def test_zones_past_the_limit_of_a_run_are_deferred(runtime, ingest_features):
+    zone_ids = [f"KSC{number:03d}" for number in range(zones.MAX_ZONES_PER_RUN + 1)]
+    await ingest_features(build_warning_feature(has_polygon=False, zone_ids=zone_ids))
+    assert (await run_job(runtime, INGEST_ZONES)).counts["deferred_count"] == 1
+
+
 async def test_zones_of_warnings_are_requested_before_those_of_advisories(runtime, upstream, ingest_features):
     advisory = build_warning_feature(vtec="O.NEW.KTOP.HT.Y.0001", has_polygon=False, zone_ids=["KSC001"])
     await ingest_features(advisory, ZONE_WARNING)

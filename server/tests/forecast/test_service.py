@@ -61,7 +61,7 @@ async def test_radar_analysis_that_timed_out_completes_for_later_requests(runtim
     service = runtime.get_component(RadarService)
     service.computation_limit = asyncio.Semaphore(0)
     request = asyncio.create_task(compute_condition(runtime))
-    await wait_until(lambda: service.load_forecast.cache_info().tasks)
+    await wait_until(lambda: service.load_forecast.cache_info().misses)
     request.cancel()
     await asyncio.wait([request])
     service.computation_limit.release()

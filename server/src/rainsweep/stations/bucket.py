@@ -2,18 +2,14 @@
 
 from dataclasses import dataclass
 
-from defusedxml import ElementTree
-
+from rainsweep.layers.storms.documents import parse_xml
 from rainsweep.upstream.client import UpstreamClient
 
 MAX_OBJECT_BYTES = 64_000_000
 
 
 def parse_keys(listing: bytes) -> list[str]:
-    try:
-        root = ElementTree.fromstring(listing)
-    except ElementTree.ParseError as error:
-        raise ValueError(f"listing is not XML: {error}") from error
+    root = parse_xml(listing)
     if not root.tag.endswith("ListBucketResult"):
         raise ValueError(f"listing must be a ListBucketResult, got <{root.tag}>")
     return [key.text or "" for key in root.iterfind("{*}Contents/{*}Key")]

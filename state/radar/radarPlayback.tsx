@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { findStepIndex, getStepDurationMs, type TimelineStep } from '@/core/radar/timeline';
+import { findStepIndex, getStepDurationMs, STEP_DURATION_MS, type TimelineStep } from '@/core/radar/timeline';
 import { useIsScreenActive } from '@/state/activity';
 import { useRequiredContext } from '@/state/useRequiredContext';
 
@@ -36,11 +36,12 @@ export function RadarPlaybackProvider({ children }: PropsWithChildren): ReactNod
   const { steps } = useRadarLoop();
   const isScreenActive = useIsScreenActive();
   const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
-  const [position, setPosition] = useState<number | null>(null);
-  const stepIndex = findStepIndex(steps, position);
+  const [position, setPosition] = useState<number | null>();
+  const stepIndex = findStepIndex(steps, position ?? null);
 
   const isAnimating = isPlaying && isScreenActive && steps.length > 1;
-  const stepDurationMs = getStepDurationMs(steps, stepIndex);
+  // The map opens on the latest frame, whose hold would delay the first movement.
+  const stepDurationMs = position === undefined ? STEP_DURATION_MS : getStepDurationMs(steps, stepIndex);
   const advanceStep = useEffectEvent(() => setPosition(getPosition(steps[(stepIndex + 1) % steps.length])));
   useEffect(() => {
     if (!isAnimating) return;

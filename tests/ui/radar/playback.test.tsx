@@ -45,19 +45,19 @@ it('switches frames without a transition', async () => {
   });
 });
 
-it('holds the latest frame for a second, then plays four steps a second', async () => {
+it('plays four steps a second, and holds the latest frame except at launch', async () => {
   await renderApp({ layerPrefs: { loopMinutes: 30 } });
   await pressControl('button', 'Pause radar');
   await advanceTime(SECOND_MS);
   await pressControl('button', 'Play radar');
 
   const stepNumbers = [];
-  for (let sample = 0; sample < 7; sample++) {
+  for (let sample = 0; sample < 12; sample++) {
     stepNumbers.push(getStepNumber());
     await advanceTime(250);
   }
 
-  expect(stepNumbers).toEqual([7, 7, 7, 7, 1, 2, 3]);
+  expect(stepNumbers).toEqual([7, 1, 2, 3, 4, 5, 6, 7, 7, 7, 7, 1]);
 });
 
 it('replays without requesting tiles', async () => {
@@ -71,6 +71,7 @@ it('replays without requesting tiles', async () => {
 
 it('lets a screen reader step back to a blended time, which is marked as approximate', async () => {
   await renderApp();
+  await pressControl('button', 'Pause radar');
   await advanceTime(PRELOAD_DURATION_MS);
 
   await adjustSlider('decrement');

@@ -5,10 +5,13 @@ import { View } from 'react-native';
 import { createStyleHook, MIN_TARGET_SIZE } from '@/theme';
 
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 import { GradientView } from './GradientView';
 import { Touchable } from './Touchable';
 
 const SELECTION_INSET = 3;
+// Keeps the options in one row on the narrowest phone.
+const MAX_FONT_SCALE = 1.4;
 
 interface SegmentedControlProps<Value> {
   /** Read by screen readers. */
@@ -37,9 +40,11 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
             style={styles.segment}
           >
             {isSelected && <GradientView gradient="primary" style={styles.selection} />}
-            <AppText variant="strongCaption" color={isSelected ? 'inverseText' : 'secondaryText'}>
-              {option.label}
-            </AppText>
+            <FontScaleLimit maxScale={MAX_FONT_SCALE}>
+              <AppText variant="strongCaption" color={isSelected ? 'inverseText' : 'secondaryText'}>
+                {option.label}
+              </AppText>
+            </FontScaleLimit>
           </Touchable>
         );
       })}

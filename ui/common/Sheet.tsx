@@ -14,11 +14,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, GUTTER, RADIUS } from '@/theme';
 
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { useCountOpenSheet } from './SheetProvider';
 
 // The part of the screen below the status bar that a full sheet leaves visible.
 const TOP_CLEARANCE = 56;
+// A word as long as "Thunderstorms" then fits beside the close button on the narrowest phone.
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 export const IsInsideSheetContext = createContext(false);
 
@@ -109,10 +112,12 @@ export function Sheet({ isOpen, title, subtitle, onClose, children }: SheetProps
         >
           <View style={styles.header}>
             <View style={styles.titles}>
-              <AppText role="heading" variant="headline">
-                {title}
-              </AppText>
-              {subtitle !== undefined && <AppText color="secondaryText">{subtitle}</AppText>}
+              <FontScaleLimit maxScale={MAX_TITLE_FONT_SCALE}>
+                <AppText role="heading" variant="headline">
+                  {title}
+                </AppText>
+                {subtitle !== undefined && <AppText color="secondaryText">{subtitle}</AppText>}
+              </FontScaleLimit>
             </View>
             <IconButton label="Close" icon={XIcon} background="inset" onPress={onClose} />
           </View>

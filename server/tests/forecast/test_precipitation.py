@@ -3,21 +3,21 @@ import pytest
 
 from rainsweep.forecast.precipitation import (
     EAST_KM,
-    Neighbourhood,
+    Neighborhood,
     convert_buckets_to_rates,
     estimate_day_precipitation,
-    read_neighbourhood,
+    read_neighborhood,
 )
 from rainsweep.forecast.sampling import ModelPoint
 from tests.support.model_cycles import build_model_cycle
 
 
 def estimate_precipitation(*wet_masks, day_index=0):
-    """Each mask gives the wet neighbours of one hour."""
+    """Each mask gives the wet neighbors of one hour."""
     mm_per_hr = 3.0 * np.column_stack(wet_masks)
     start_hours = np.arange(len(wet_masks), dtype=float)
-    neighbourhood = Neighbourhood(start_hours + 1, mm_per_hr, np.zeros_like(mm_per_hr), np.zeros_like(mm_per_hr))
-    return estimate_day_precipitation(neighbourhood, start_hours, day_index)
+    neighborhood = Neighborhood(start_hours + 1, mm_per_hr, np.zeros_like(mm_per_hr), np.zeros_like(mm_per_hr))
+    return estimate_day_precipitation(neighborhood, start_hours, day_index)
 
 
 def test_buckets_restart_every_six_hours():
@@ -52,13 +52,13 @@ def test_narrow_passing_band_is_certain_for_the_day_but_not_for_any_hour():
     assert (precipitation.day_chance, precipitation.chances.max()) == pytest.approx((1, 0.33), abs=0.01)
 
 
-def test_dry_neighbours_do_not_dilute_the_intensity():
+def test_dry_neighbors_do_not_dilute_the_intensity():
     assert estimate_precipitation(EAST_KM > 10).mm_per_hr == pytest.approx([3])
 
 
-def test_neighbourhood_wraps_at_the_prime_meridian():
+def test_neighborhood_wraps_at_the_prime_meridian():
     bucket_mm = np.zeros((181, 360))
     bucket_mm[:, 359] = 5
     point = ModelPoint(build_model_cycle(precipitation=bucket_mm), 51, 0.2)
 
-    assert 0 < estimate_day_precipitation(read_neighbourhood(point), np.array([0.0]), 0).day_chance < 0.5
+    assert 0 < estimate_day_precipitation(read_neighborhood(point), np.array([0.0]), 0).day_chance < 0.5

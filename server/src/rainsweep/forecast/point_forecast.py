@@ -11,7 +11,7 @@ import numpy as np
 from rainsweep.forecast import variables
 from rainsweep.forecast.conditions import Weather, apply_radar_observation, classify_weather
 from rainsweep.forecast.local_time import HOUR, LocalDay, find_time_zone, is_sun_up, list_local_days
-from rainsweep.forecast.precipitation import Neighbourhood, estimate_day_precipitation, read_neighbourhood
+from rainsweep.forecast.precipitation import Neighborhood, estimate_day_precipitation, read_neighborhood
 from rainsweep.forecast.sampling import ModelPoint
 from rainsweep.forecast.schemas import CurrentConditions, DailyForecast, Forecast, HourlyForecast
 from rainsweep.forecast.temperature import FREEZING_POINT_K, TemperatureCurve, build_temperature_curve
@@ -40,9 +40,9 @@ class ModelDay:
 def build_forecast(point: ModelPoint, now: datetime, radar_observation: CurrentPrecipitation | None) -> Forecast:
     time_zone = find_time_zone(point.lat, point.lon)
     curve = build_temperature_curve(point)
-    neighbourhood = read_neighbourhood(point)
+    neighborhood = read_neighborhood(point)
     days = [
-        _read_day(point, curve, neighbourhood, local_day, day_index, now)
+        _read_day(point, curve, neighborhood, local_day, day_index, now)
         for day_index, local_day in enumerate(list_local_days(now, time_zone, DAY_COUNT))
     ]
     hours = [hour for day in days for hour in day.hours][:HOUR_COUNT]
@@ -60,7 +60,7 @@ def build_forecast(point: ModelPoint, now: datetime, radar_observation: CurrentP
 def _read_day(
     point: ModelPoint,
     curve: TemperatureCurve,
-    neighbourhood: Neighbourhood,
+    neighborhood: Neighborhood,
     local_day: LocalDay,
     day_index: int,
     now: datetime,
@@ -70,7 +70,7 @@ def _read_day(
     temperatures_c = curve.interpolate_temperatures(start_hours)
     cloud_covers_pct = point.interpolate_series(variables.CLOUD_COVER, start_hours + 0.5)
     capes = point.interpolate_series(variables.CAPE, start_hours)
-    precipitation = estimate_day_precipitation(neighbourhood, start_hours, day_index)
+    precipitation = estimate_day_precipitation(neighborhood, start_hours, day_index)
     hours = []
     for index, start_time in enumerate(start_times):
         weather = Weather(

@@ -22,8 +22,8 @@ CONFIDENCE_LOSS_PER_DAY = 0.035
 
 
 @dataclass(frozen=True)
-class Neighbourhood:
-    """Arrays are [neighbour, step]. A step is the period that ends at its entry in `step_hours`."""
+class Neighborhood:
+    """Arrays are [neighbor, step]. A step is the period that ends at its entry in `step_hours`."""
 
     step_hours: FloatArray
     mm_per_hr: FloatArray
@@ -44,13 +44,13 @@ class DayPrecipitation:
     is_freezing_rain: NDArray[np.bool_]
 
 
-def read_neighbourhood(point: ModelPoint) -> Neighbourhood:
+def read_neighborhood(point: ModelPoint) -> Neighborhood:
     step_hours = point.cycle.hours_by_variable[PRECIPITATION]
-    return Neighbourhood(
+    return Neighborhood(
         step_hours,
-        convert_buckets_to_rates(point.read_neighbours(PRECIPITATION, EAST_KM, NORTH_KM), step_hours),
-        point.read_neighbours(SNOW, EAST_KM, NORTH_KM),
-        point.read_neighbours(FREEZING_RAIN, EAST_KM, NORTH_KM),
+        convert_buckets_to_rates(point.read_neighbors(PRECIPITATION, EAST_KM, NORTH_KM), step_hours),
+        point.read_neighbors(SNOW, EAST_KM, NORTH_KM),
+        point.read_neighbors(FREEZING_RAIN, EAST_KM, NORTH_KM),
     )
 
 
@@ -63,17 +63,15 @@ def convert_buckets_to_rates(bucket_mm: FloatArray, step_hours: FloatArray) -> F
     return np.maximum(step_mm, 0) / duration_hours
 
 
-def estimate_day_precipitation(
-    neighbourhood: Neighbourhood, start_hours: FloatArray, day_index: int
-) -> DayPrecipitation:
+def estimate_day_precipitation(neighborhood: Neighborhood, start_hours: FloatArray, day_index: int) -> DayPrecipitation:
     """`start_hours` are the day's hours. They share one set of weights, so no hour's chance exceeds the day's."""
     spread_km = BASE_SPREAD_KM + SPREAD_KM_PER_DAY * day_index
     weights = np.exp(-(EAST_KM**2 + NORTH_KM**2) / (2 * spread_km**2))
     weights /= weights.sum()
     confidence = 1 - CONFIDENCE_LOSS_PER_DAY * day_index
 
-    step_indices = np.searchsorted(neighbourhood.step_hours, start_hours + 0.5)
-    mm_per_hr = neighbourhood.mm_per_hr[:, step_indices]
+    step_indices = np.searchsorted(neighborhood.step_hours, start_hours + 0.5)
+    mm_per_hr = neighborhood.mm_per_hr[:, step_indices]
     is_wet = mm_per_hr >= WET_THRESHOLD_MM_PER_HR
     wet_shares = weights @ is_wet
     expected_mm = weights @ (is_wet * mm_per_hr)
@@ -82,6 +80,6 @@ def estimate_day_precipitation(
         chances=confidence * wet_shares,
         expected_mm=expected_mm,
         mm_per_hr=np.divide(expected_mm, wet_shares, out=np.zeros_like(expected_mm), where=wet_shares > 0),
-        is_snow=weights @ (is_wet * neighbourhood.snow_flags[:, step_indices]) > wet_shares / 2,
-        is_freezing_rain=weights @ (is_wet * neighbourhood.freezing_rain_flags[:, step_indices]) > wet_shares / 3,
+        is_snow=weights @ (is_wet * neighborhood.snow_flags[:, step_indices]) > wet_shares / 2,
+        is_freezing_rain=weights @ (is_wet * neighborhood.freezing_rain_flags[:, step_indices]) > wet_shares / 3,
     )

@@ -32,7 +32,7 @@ class ModelPoint:
         """`hours` count from the cycle time."""
         return np.asarray(np.interp(hours, self.cycle.hours_by_variable[variable], self.read_series(variable)))
 
-    def read_neighbours(self, variable: Variable, east_km: FloatArray, north_km: FloatArray) -> FloatArray:
+    def read_neighbors(self, variable: Variable, east_km: FloatArray, north_km: FloatArray) -> FloatArray:
         """Return [offset, step] values from the cell nearest to each offset."""
         values = self.cycle.values_by_variable[variable]
         column_count = values.shape[1]

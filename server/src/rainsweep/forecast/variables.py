@@ -36,8 +36,8 @@ class Encoding:
 
 
 KELVIN = Encoding(np.int16, 0.02, 120, 400)
-MILLIMETRES = Encoding(np.int16, 0.0625, 0, 2000)
-METRES_PER_SECOND = Encoding(np.int16, 0.01, -200, 200)
+MILLIMETERS = Encoding(np.int16, 0.0625, 0, 2000)
+METERS_PER_SECOND = Encoding(np.int16, 0.01, -200, 200)
 JOULES_PER_KILOGRAM = Encoding(np.uint8, 100, 0, 25_000)
 PERCENT = Encoding(np.uint8, 1, 0, 100)
 FLAG = Encoding(np.uint8, 1, 0, 1)
@@ -54,24 +54,24 @@ class Variable:
     encoding: Encoding
 
 
-TWO_METRES = "2 m above ground"
-TEN_METRES = "10 m above ground"
+TWO_METERS = "2 m above ground"
+TEN_METERS = "10 m above ground"
 
-TEMPERATURE = Variable("temperature", "TMP", TWO_METRES, None, PAST_HOURS + FORECAST_HOURS, KELVIN)
-MAX_TEMPERATURE = Variable("max_temperature", "TMAX", TWO_METRES, "max", PAST_HOURS + SIX_HOURLY_HOURS, KELVIN)
-MIN_TEMPERATURE = Variable("min_temperature", "TMIN", TWO_METRES, "min", PAST_HOURS + SIX_HOURLY_HOURS, KELVIN)
-APPARENT_TEMPERATURE = Variable("apparent_temperature", "APTMP", TWO_METRES, None, CURRENT_HOURS, KELVIN)
-HUMIDITY = Variable("humidity", "RH", TWO_METRES, None, CURRENT_THREE_HOURLY_HOURS, PERCENT)
-PRECIPITATION = Variable("precipitation", "APCP", "surface", "acc", FORECAST_HOURS, MILLIMETRES)
+TEMPERATURE = Variable("temperature", "TMP", TWO_METERS, None, PAST_HOURS + FORECAST_HOURS, KELVIN)
+MAX_TEMPERATURE = Variable("max_temperature", "TMAX", TWO_METERS, "max", PAST_HOURS + SIX_HOURLY_HOURS, KELVIN)
+MIN_TEMPERATURE = Variable("min_temperature", "TMIN", TWO_METERS, "min", PAST_HOURS + SIX_HOURLY_HOURS, KELVIN)
+APPARENT_TEMPERATURE = Variable("apparent_temperature", "APTMP", TWO_METERS, None, CURRENT_HOURS, KELVIN)
+HUMIDITY = Variable("humidity", "RH", TWO_METERS, None, CURRENT_THREE_HOURLY_HOURS, PERCENT)
+PRECIPITATION = Variable("precipitation", "APCP", "surface", "acc", FORECAST_HOURS, MILLIMETERS)
 # The instantaneous type flags are 0 wherever the precipitation has ended by the end of the step.
 SNOW = Variable("snow", "CSNOW", "surface", "ave", FORECAST_HOURS, FLAG)
 FREEZING_RAIN = Variable("freezing_rain", "CFRZR", "surface", "ave", FORECAST_HOURS, FLAG)
 CLOUD_COVER = Variable("cloud_cover", "TCDC", "entire atmosphere", None, FORECAST_HOURS, PERCENT)
 CAPE = Variable("cape", "CAPE", "surface", None, HOURLY_HOURS[2::3] + SIX_HOURLY_HOURS, JOULES_PER_KILOGRAM)
-SURFACE_WIND_U = Variable("surface_wind_u", "UGRD", TEN_METRES, None, CURRENT_THREE_HOURLY_HOURS, METRES_PER_SECOND)
-SURFACE_WIND_V = Variable("surface_wind_v", "VGRD", TEN_METRES, None, CURRENT_THREE_HOURLY_HOURS, METRES_PER_SECOND)
-JET_WIND_U = Variable("jet_wind_u", "UGRD", "250 mb", None, CURRENT_THREE_HOURLY_HOURS, METRES_PER_SECOND)
-JET_WIND_V = Variable("jet_wind_v", "VGRD", "250 mb", None, CURRENT_THREE_HOURLY_HOURS, METRES_PER_SECOND)
+SURFACE_WIND_U = Variable("surface_wind_u", "UGRD", TEN_METERS, None, CURRENT_THREE_HOURLY_HOURS, METERS_PER_SECOND)
+SURFACE_WIND_V = Variable("surface_wind_v", "VGRD", TEN_METERS, None, CURRENT_THREE_HOURLY_HOURS, METERS_PER_SECOND)
+JET_WIND_U = Variable("jet_wind_u", "UGRD", "250 mb", None, CURRENT_THREE_HOURLY_HOURS, METERS_PER_SECOND)
+JET_WIND_V = Variable("jet_wind_v", "VGRD", "250 mb", None, CURRENT_THREE_HOURLY_HOURS, METERS_PER_SECOND)
 
 VARIABLES = [
     TEMPERATURE,

@@ -1,8 +1,6 @@
 """The gate of every premium endpoint."""
 
-from typing import Annotated
-
-from fastapi import Depends, Response
+from fastapi import Response
 
 from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.api.errors import ForbiddenError
@@ -24,6 +22,3 @@ async def get_premium_device(token: BearerToken, runtime: CurrentRuntime, respon
     if entitlement is None or not entitlement.premium:
         raise ForbiddenError("premium_required", "This endpoint requires a premium entitlement.")
     return device
-
-
-PremiumDevice = Annotated[DeviceRow, Depends(get_premium_device)]

@@ -5,6 +5,7 @@ import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHo
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 
+import { ICON_COLORS } from '@/theme/iconColors';
 import type { ListRowProps } from '@/ui/common/ListRow';
 
 /** Also the name of the service whose permission the step requests. */
@@ -25,13 +26,13 @@ export const ONBOARDING_STEPS: Record<OnboardingStepName, OnboardingStep> = {
       { icon: NavigationArrowIcon, title: 'Radar around you', subtitle: 'The map opens where you are' },
       {
         icon: TimerIcon,
-        iconColor: '#A06BE0',
+        iconColor: ICON_COLORS.purple,
         title: 'Rain to the minute',
         subtitle: 'When it starts, how hard and for how long',
       },
       {
         icon: LockSimpleIcon,
-        iconColor: '#1BA390',
+        iconColor: ICON_COLORS.teal,
         title: 'No account, no history',
         subtitle: 'We keep only your latest position',
       },
@@ -45,13 +46,13 @@ export const ONBOARDING_STEPS: Record<OnboardingStepName, OnboardingStep> = {
       { icon: CloudRainIcon, title: 'Rain alerts', subtitle: 'Up to an hour before the first drop' },
       {
         icon: WarningIcon,
-        iconColor: '#E2554E',
+        iconColor: ICON_COLORS.red,
         title: 'Official warnings',
         subtitle: 'Tornadoes, severe storms and floods in the US',
       },
       {
         icon: SlidersHorizontalIcon,
-        iconColor: '#1BA390',
+        iconColor: ICON_COLORS.teal,
         title: 'Only what you want',
         subtitle: 'Choose your alerts and quiet hours',
       },

@@ -1,5 +1,6 @@
 import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 
+import { ICON_COLORS } from '@/theme/iconColors';
 import type { LayerDefinition } from '@/ui/layers/layerDefinition';
 
 import { FireDetail } from './FireDetail';
@@ -13,7 +14,7 @@ export const FIRES_LAYER: LayerDefinition = {
   title: 'Wildfires',
   description: 'US coverage only',
   icon: FireIcon,
-  color: '#E8682C',
+  color: ICON_COLORS.orange,
   MapContent: FireMarkers,
   Status: FiresStatus,
   Notices: FiresNotices,

@@ -1,5 +1,6 @@
 import { PulseIcon } from 'phosphor-react-native/src/icons/Pulse';
 
+import { ICON_COLORS } from '@/theme/iconColors';
 import type { LayerDefinition } from '@/ui/layers/layerDefinition';
 
 import { QuakeCircles } from './QuakeCircles';
@@ -14,7 +15,7 @@ export const QUAKES_LAYER: LayerDefinition = {
   title: 'Earthquakes',
   description: 'Recent reports worldwide',
   icon: PulseIcon,
-  color: '#C9820E',
+  color: ICON_COLORS.amber,
   MapContent: QuakeCircles,
   Status: QuakesStatus,
   Notices: QuakesNotices,

@@ -1,5 +1,6 @@
 import { HurricaneIcon } from 'phosphor-react-native/src/icons/Hurricane';
 
+import { ICON_COLORS } from '@/theme/iconColors';
 import type { LayerDefinition } from '@/ui/layers/layerDefinition';
 
 import { StormFeatureDetail } from './StormFeatureDetail';
@@ -14,7 +15,7 @@ export const STORMS_LAYER: LayerDefinition = {
   title: 'Hurricanes',
   description: 'Tropical storms worldwide',
   icon: HurricaneIcon,
-  color: '#A06BE0',
+  color: ICON_COLORS.purple,
   MapContent: StormsMapContent,
   Status: StormsStatus,
   Notices: StormsNotices,

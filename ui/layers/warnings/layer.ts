@@ -1,5 +1,6 @@
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 
+import { ICON_COLORS } from '@/theme/iconColors';
 import type { LayerDefinition } from '@/ui/layers/layerDefinition';
 
 import { WarningAreas } from './WarningAreas';
@@ -13,7 +14,7 @@ export const WARNINGS_LAYER: LayerDefinition = {
   title: 'Warnings',
   description: 'Official warnings and watches',
   icon: WarningIcon,
-  color: '#E2554E',
+  color: ICON_COLORS.red,
   isEnabledByDefault: true,
   MapContent: WarningAreas,
   Status: WarningsStatus,

@@ -1,5 +1,6 @@
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 
+import { ICON_COLORS } from '@/theme/iconColors';
 import type { LayerDefinition } from '@/ui/layers/layerDefinition';
 
 import { WindLegend, WindLevelControl, WindNotices, WindStatus } from './WindPanels';
@@ -11,7 +12,7 @@ export const WINDS_LAYER: LayerDefinition = {
   title: 'Winds',
   description: 'Surface or jet stream',
   icon: WindIcon,
-  color: '#1BA390',
+  color: ICON_COLORS.teal,
   MapContent: WindStreamlines,
   Status: WindStatus,
   Notices: WindNotices,

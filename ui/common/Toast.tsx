@@ -7,13 +7,16 @@ import { createStyleHook, GUTTER, RADIUS, SHADOWS } from '@/theme';
 
 import { AppText } from './AppText';
 
+// Leaves a screen's title and its Back button visible.
+const HEADER_CLEARANCE = 72;
+
 export function Toast(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const message = useToastMessage();
   if (message === undefined) return null;
   return (
-    <View style={[styles.toast, { top: top + 8 }]}>
+    <View style={[styles.toast, { top: top + HEADER_CLEARANCE }]}>
       <AppText color="background">{message}</AppText>
     </View>
   );

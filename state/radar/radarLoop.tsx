@@ -1,4 +1,11 @@
-import { createContext, useMemo, useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useMemo,
+  useSyncExternalStore,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 
 import type { Viewport } from '@/core/geo/viewport';
 import { selectCachedLoop, type CachedFrame, type CachedLoop } from '@/core/radar/cachedFrames';
@@ -44,7 +51,13 @@ function useCachedLoop(cache: TileCache, viewport: Viewport | null): CachedLoop 
   );
 }
 
-export function RadarLoopProvider({ isEnabled, children }: PropsWithChildren<{ isEnabled: boolean }>): ReactNode {
+interface RadarLoopProviderProps extends PropsWithChildren {
+  isEnabled: boolean;
+  /** Whether the map's last frame was drawn before all its tiles had loaded. */
+  isLoadingTilesRef: RefObject<boolean>;
+}
+
+export function RadarLoopProvider({ isEnabled, isLoadingTilesRef, children }: RadarLoopProviderProps): ReactNode {
   const { frameCache, coverageCache } = useServices().radar;
   const [{ loopMinutes, isNextHourVisible }] = useLayerPrefs();
   const isActive = useIsScreenActive() && isEnabled;
@@ -60,11 +73,11 @@ export function RadarLoopProvider({ isEnabled, children }: PropsWithChildren<{ i
   );
   const { frames, isViewCached } = useCachedLoop(frameCache, viewport);
   const { frames: forecastFrames, errorCode: forecastErrorCode } = useForecastFrames(isEnabled && isNextHourVisible);
-  const { readyFrames, mountedFrames } = usePreloadedFrames([
-    ...selectLoopFrames(frames, loopMinutes),
-    ...forecastFrames,
-  ]);
-  const coverageMask = usePreloadedFrames(useCachedLoop(coverageCache, viewport).frames.slice(-1));
+  const { readyFrames, mountedFrames } = usePreloadedFrames(
+    [...selectLoopFrames(frames, loopMinutes), ...forecastFrames],
+    isLoadingTilesRef,
+  );
+  const coverageMask = usePreloadedFrames(useCachedLoop(coverageCache, viewport).frames.slice(-1), isLoadingTilesRef);
   const steps = useMemo(
     () =>
       buildTimelineSteps(

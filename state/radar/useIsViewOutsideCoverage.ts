@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 
 import { decodePng } from '@/core/png';
 import { computeTilePosition, isPositionUncovered } from '@/core/radar/coverage';
@@ -18,12 +18,15 @@ export function useIsViewOutsideCoverage(): boolean {
   const position =
     mask && viewport && viewport.zoom >= MIN_ZOOM ? computeTilePosition(viewport.center, mask.tileZoom) : undefined;
   const tile = mask && position && { ...position.tile, time: mask.time };
+  const isCached = position !== undefined && tile !== undefined && coverageCache.hasTile(tile);
 
-  const { data: maskTile } = useQuery({
-    queryKey: ['coverageTile', tile],
-    queryFn: tile && coverageCache.hasTile(tile) ? () => coverageCache.readTile(tile).then(decodePng) : skipToken,
+  const { data: isUncovered = false } = useQuery({
+    queryKey: ['radarCoverage', tile, position],
+    queryFn: isCached
+      ? async () => isPositionUncovered(position, decodePng(await coverageCache.readTile(tile)))
+      : skipToken,
+    placeholderData: keepPreviousData,
     staleTime: 'static',
-    gcTime: 0,
   });
-  return position !== undefined && maskTile !== undefined && isPositionUncovered(position, maskTile);
+  return isCached && isUncovered;
 }

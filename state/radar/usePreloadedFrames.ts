@@ -1,7 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState, type RefObject } from 'react';
 
-// MapLibre has no load event per source. This is ample for reading a few local files.
+// MapLibre has no load event per source, so the wait is repeated while the map as a whole is loading.
 export const PRELOAD_DURATION_MS = 300;
+const MAX_WAIT_COUNT = 8;
 
 export interface PreloadedFrames<Frame> {
   /** Mounted long enough to be drawn. */
@@ -15,7 +16,10 @@ function haveSameIds(first: { id: string }[], second: { id: string }[]): boolean
 }
 
 /** Mounts new frames before they are shown, and keeps the old ones until then, so that the radar never blinks. */
-export function usePreloadedFrames<Frame extends { id: string }>(frames: Frame[]): PreloadedFrames<Frame> {
+export function usePreloadedFrames<Frame extends { id: string }>(
+  frames: Frame[],
+  isLoadingTilesRef: RefObject<boolean>,
+): PreloadedFrames<Frame> {
   const [{ readyFrames, pendingFrames }, setState] = useState<{ readyFrames: Frame[]; pendingFrames?: Frame[] }>({
     readyFrames: frames,
   });
@@ -26,9 +30,13 @@ export function usePreloadedFrames<Frame extends { id: string }>(frames: Frame[]
 
   useEffect(() => {
     if (!pendingFrames) return;
-    const timer = setTimeout(() => setState({ readyFrames: pendingFrames }), PRELOAD_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [pendingFrames]);
+    let waitCount = 0;
+    const timer = setInterval(() => {
+      waitCount++;
+      if (!isLoadingTilesRef.current || waitCount >= MAX_WAIT_COUNT) setState({ readyFrames: pendingFrames });
+    }, PRELOAD_DURATION_MS);
+    return () => clearInterval(timer);
+  }, [pendingFrames, isLoadingTilesRef]);
 
   return useMemo(() => {
     const frameById = new Map([...readyFrames, ...(pendingFrames ?? [])].map((frame) => [frame.id, frame]));

@@ -24,6 +24,8 @@ export interface MapGestureProps extends PropsWithChildren {
   onLongPress?(coordinates: Coordinates): void;
   /** Called when the user starts and stops moving the camera. */
   onUserMove?(): void;
+  /** Called for every drawn frame, so it must not set state. */
+  onRenderFrame?(isLoadingTiles: boolean): void;
 }
 
 interface MapCanvasProps extends MapGestureProps {
@@ -43,6 +45,7 @@ export function MapCanvas({
   onPress,
   onLongPress,
   onUserMove,
+  onRenderFrame,
   children,
 }: MapCanvasProps): ReactNode {
   const { Map, Camera } = useMapComponents();
@@ -99,6 +102,8 @@ export function MapCanvas({
       // A surface view ignores its parent's rounded corners and lags behind a scrolling screen.
       androidView={isInteractive ? 'surface' : 'texture'}
       onDidFinishLoadingStyle={() => setIsLoaded(true)}
+      onDidFinishRenderingFrame={() => onRenderFrame?.(true)}
+      onDidFinishRenderingFrameFully={() => onRenderFrame?.(false)}
       onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onUserMove?.()}
       onRegionDidChange={({ nativeEvent }) => handleRegionChange(nativeEvent)}
       // The query rejects if the map unmounts before it answers.

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Coordinates } from '@/core/geo/coordinates';
@@ -28,17 +28,21 @@ export function MapScreen(): ReactNode {
   const { isEnabled: isRadarEnabled } = useLayerSettings(RADAR_LAYER);
   const [press, setPress] = useState<MapPress | null>(null);
   const [droppedPin, setDroppedPin] = useState<Coordinates | null>(null);
+  const isLoadingTilesRef = useRef(false);
   const isLocating = useDeviceLocation().status === 'locating';
   const isFixSlow = useSustainedFlag(isLocating, FIX_GRACE_PERIOD_MS);
 
   return (
     <View style={styles.screen}>
-      <RadarLoopProvider isEnabled={isRadarEnabled}>
+      <RadarLoopProvider isEnabled={isRadarEnabled} isLoadingTilesRef={isLoadingTilesRef}>
         <RadarPlaybackProvider>
           <WeatherMap
             target={isLocating && !isFixSlow ? null : target}
             onViewportChange={setViewport}
             onUserMove={() => overrideTarget(target)}
+            onRenderFrame={(isLoadingTiles) => {
+              isLoadingTilesRef.current = isLoadingTiles;
+            }}
             onPress={setPress}
             onLongPress={setDroppedPin}
           >

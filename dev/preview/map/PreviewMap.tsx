@@ -55,6 +55,13 @@ function createMap(container: HTMLElement, getProps: () => Omit<MapProps, 'ref'>
       }),
     );
   });
+  const reportFrame = (): void => {
+    const { onDidFinishRenderingFrame, onDidFinishRenderingFrameFully } = getProps();
+    (map.isStyleLoaded() ? onDidFinishRenderingFrameFully : onDidFinishRenderingFrame)?.(wrapEvent(null));
+  };
+  map.on('render', reportFrame);
+  // Software rendering can take most of a second to draw the next frame.
+  map.on('sourcedataloading', reportFrame);
   listenForPresses(
     map,
     (event) => getProps().onPress?.(wrapEvent(event)),

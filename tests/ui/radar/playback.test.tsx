@@ -91,6 +91,19 @@ it('keeps the previous tiles visible while those of a new view load', async () =
   expect(listVisibleLayerIds()).toEqual(previousIds);
 });
 
+it('does not switch to new sources while the map is still reading tiles', async () => {
+  await renderApp();
+  await pressControl('button', 'Pause radar');
+  await advanceTime(SECOND_MS);
+  const previousIds = listVisibleLayerIds();
+
+  await dragMap({ center: { ...HOME_COORDINATES, lon: -93.5 }, zoom: 7 });
+  fireEvent(screen.getByTestId('map'), 'didFinishRenderingFrame');
+  await advanceTime(3 * PRELOAD_DURATION_MS);
+
+  expect(listVisibleLayerIds()).toEqual(previousIds);
+});
+
 it('stops animating and polling on another tab', async () => {
   const { http } = await renderApp();
   await pressControl('tab', 'Settings');

@@ -1,6 +1,6 @@
-import type { Place, SavedPlaces } from '@/core/api/generated';
+import type { GeocodingResult, Place, SavedPlaces } from '@/core/api/generated';
 import { zSavedPlaces } from '@/core/api/generated/zod.gen';
-import type { Coordinates } from '@/core/geo/coordinates';
+import { formatCoordinates, type Coordinates } from '@/core/geo/coordinates';
 import type { StoredValue } from '@/core/storage/valueStore';
 
 export const MAX_PLACE_COUNT = 20;
@@ -22,6 +22,13 @@ export function findAlertPlace(savedPlaces: SavedPlaces | null): Place | undefin
 
 export function findPlaceAt(places: Place[], { lat, lon }: Coordinates): Place | undefined {
   return places.find((place) => place.lat === lat && place.lon === lon);
+}
+
+/** Tells apart places with the same name. `nearestTown` is undefined while it is unknown. */
+export function describePlaceLocation(place: Place, nearestTown: GeocodingResult | undefined): string {
+  if (!nearestTown?.region) return formatCoordinates(place);
+  const { name, region } = nearestTown;
+  return name === place.name ? region : `Near ${name}, ${region.split(', ')[0]}`;
 }
 
 export function removePlace({ places, useSavedPlaceId }: SavedPlaces, placeId: string): SavedPlaces {

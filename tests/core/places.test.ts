@@ -1,7 +1,7 @@
 import { zSavedPlaces } from '@/core/api/generated/zod.gen';
 import { parsePlaceName } from '@/core/places/placeName';
-import { MAX_PLACE_COUNT } from '@/core/places/places';
-import { buildPlace } from '@/dev/fakes/records/places';
+import { describePlaceLocation, MAX_PLACE_COUNT } from '@/core/places/places';
+import { buildPlace, DENVER } from '@/dev/fakes/records/places';
 
 it.each(['Mum\'s "cabin"', '100%', '東京', '🏠'.repeat(40)])('accepts the name %s', (name) => {
   expect(parsePlaceName(name)).toEqual({ name });
@@ -27,4 +27,12 @@ it.each([
   const places = Array.from({ length }, (_, index) => buildPlace(index));
 
   expect(zSavedPlaces.safeParse({ places, useSavedPlaceId: null }).success).toBe(expected);
+});
+
+it.each([
+  ['Denver', 'Colorado, United States', DENVER],
+  ['Home', 'Near Denver, Colorado', DENVER],
+  ['Home', '38.70°N 95.20°W', undefined],
+])('describes the location of %s as "%s"', (name, expectedText, nearestTown) => {
+  expect(describePlaceLocation(buildPlace(0, name), nearestTown)).toBe(expectedText);
 });

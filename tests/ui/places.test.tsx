@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { SavedPlaces } from '@/core/api/generated';
+import { LAST_CHOSEN_PLACE } from '@/core/location/chosenPlace';
 import type { PermissionState } from '@/core/permissions';
 import { MAX_PLACE_COUNT, NO_SAVED_PLACES, SAVED_PLACES } from '@/core/places/places';
 import { LOCATION_SEARCH_SOURCE, NEAREST_TOWN_SOURCE } from '@/core/places/sources';
@@ -38,6 +39,18 @@ it('names a long-pressed place after the nearest town', async () => {
   await pressControl('button', 'Save place');
 
   expect(getLastUpload(services)?.body).toMatchObject({ places: [{ name: 'Denver', lat: 39.7, lon: -105 }] });
+});
+
+it('saves the chosen place from the location switcher', async () => {
+  const services = createFakeServices();
+  services.location.permission = 'denied';
+  await services.store.setValue(LAST_CHOSEN_PLACE, DENVER);
+  await renderApp({ path: '/forecast', services });
+  await pressControl('button', /^Denver/);
+
+  await pressControl('button', 'Save Denver');
+
+  expect(getLastUpload(services)?.body).toMatchObject({ places: [{ name: 'Denver' }] });
 });
 
 it('uploads the chosen alert location', async () => {

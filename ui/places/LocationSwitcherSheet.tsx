@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import type { ChosenPlace } from '@/core/location/chosenPlace';
 import { findPlaceAt } from '@/core/places/places';
-import { useSelectedLocation } from '@/state/location/selectedLocation';
+import { useSelectedLocation, type SelectedLocation } from '@/state/location/selectedLocation';
+import { useLocationName } from '@/state/location/useLocationName';
 import { usePlaces } from '@/state/places/usePlaces';
 import { Button } from '@/ui/common/Button';
 import { DividedList } from '@/ui/common/Card';
@@ -15,12 +16,22 @@ import { CurrentLocationRow } from './CurrentLocationRow';
 import { LocationSearchField } from './LocationSearchField';
 import { LocationSearchResults } from './LocationSearchResults';
 import { PLACE_ICON_PROPS } from './placeIcon';
+import { useSavePlace } from './useSavePlace';
+
+function SavePlaceButton({ location }: { location: SelectedLocation }): ReactNode {
+  const { name } = useLocationName(location);
+  const savePlace = useSavePlace();
+  return (
+    <Button label={`Save ${name}`} icon={PLACE_ICON_PROPS.icon} onPress={() => savePlace({ ...location, name })} />
+  );
+}
 
 function LocationChoices({ onDone }: { onDone(): void }): ReactNode {
   const { location, selectPlace, selectDeviceLocation } = useSelectedLocation();
   const { places } = usePlaces();
   const [query, setQuery] = useState('');
-  const selectedPlace = location && !location.isDeviceLocation ? findPlaceAt(places, location) : undefined;
+  const chosenPlace = location?.isDeviceLocation ? null : location;
+  const selectedPlace = chosenPlace && findPlaceAt(places, chosenPlace);
 
   const choosePlace = (place: ChosenPlace): void => {
     selectPlace(place);
@@ -53,6 +64,7 @@ function LocationChoices({ onDone }: { onDone(): void }): ReactNode {
               ))}
             </DividedList>
           </View>
+          {chosenPlace && !selectedPlace && <SavePlaceButton location={chosenPlace} />}
           <Button label="Manage places" variant="secondary" onPress={() => router.push('/places')} />
         </>
       )}

@@ -4,10 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/core/api/generated';
-import { formatCoordinates } from '@/core/geo/coordinates';
+import { roundCoordinates } from '@/core/geo/coordinates';
+import { describePlaceLocation } from '@/core/places/places';
+import { NEAREST_TOWN_SOURCE } from '@/core/places/sources';
 import { useDeviceLocation } from '@/state/location/deviceLocation';
 import { useAlertPlace, usePlaces } from '@/state/places/usePlaces';
 import { useShowToast } from '@/state/toast';
+import { useSourceQuery } from '@/state/useSourceQuery';
 import { useTheme } from '@/theme';
 import { ConfirmSheet } from '@/ui/common/ConfirmSheet';
 import { IconButton } from '@/ui/common/IconButton';
@@ -28,6 +31,7 @@ const NO_FALLBACK_TEXT = {
 export function SavedPlaceRow({ place }: { place: Place }): ReactNode {
   const { isLargeText } = useTheme();
   const { deletePlace } = usePlaces();
+  const { data: nearestTown } = useSourceQuery(NEAREST_TOWN_SOURCE, roundCoordinates(place));
   const isAlertPlace = useAlertPlace()?.id === place.id;
   const alertPlaceText = useDeviceLocation().status === 'denied' ? NO_FALLBACK_TEXT : FALLBACK_TEXT;
   const showToast = useShowToast();
@@ -45,7 +49,7 @@ export function SavedPlaceRow({ place }: { place: Place }): ReactNode {
         {...PLACE_ICON_PROPS}
         isIconFilled
         title={place.name}
-        subtitle={formatCoordinates(place)}
+        subtitle={describePlaceLocation(place, nearestTown)}
         trailing={
           <View style={!isLargeText && styles.actionRow}>
             <IconButton label={`Rename ${place.name}`} icon={PencilSimpleIcon} onPress={() => setOpenSheet('rename')} />

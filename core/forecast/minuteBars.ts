@@ -12,7 +12,7 @@ export const INTENSITY_BANDS = [
   { label: 'Light', minMmPerHr: 0, maxMmPerHr: 2.5 },
 ];
 
-export interface MinuteBar {
+interface MinuteBar {
   kind: 'likely' | 'possible' | 'dry' | 'unknown';
   /** 0 to 1. */
   height: number;

@@ -10,20 +10,19 @@ import {
   MINUTE_FORECAST_SOURCE,
   type ReceivedMinuteForecast,
 } from '@/core/forecast/sources';
-import type { Coordinates } from '@/core/geo/coordinates';
+import { roundCoordinates, type Coordinates } from '@/core/geo/coordinates';
 import { formatAge, SECOND_MS } from '@/core/time';
 import { useIsScreenActive } from '@/state/activity';
+import { useNearbyQuery } from '@/state/useNearbyQuery';
 import { useNow } from '@/state/useNow';
 import type { SourceQuery } from '@/state/useSourceQuery';
-
-import { useNearbyQuery } from './useNearbyQuery';
 
 // Within these distances, the previous position's data still describes the phone's weather.
 const FORECAST_RADIUS_KM = 15;
 const MINUTE_FORECAST_RADIUS_KM = 2;
 const PENDING_RADAR_RETRY_MS = 6 * SECOND_MS;
 
-export interface LocalForecast {
+interface LocalForecast {
   nextHour: NextHour;
   /** Undefined without `errorCode` means loading. */
   forecast: RemainingForecast | undefined;
@@ -55,8 +54,9 @@ function usePendingRadarRetry({ errorCode, refetch }: SourceQuery<unknown>): voi
 
 export function useLocalForecast(location: Coordinates): LocalForecast {
   const now = useNow();
-  const forecastQuery = useNearbyQuery(FORECAST_SOURCE, location, FORECAST_RADIUS_KM);
-  const minuteQuery = useNearbyQuery(MINUTE_FORECAST_SOURCE, location, MINUTE_FORECAST_RADIUS_KM);
+  const point = roundCoordinates(location);
+  const forecastQuery = useNearbyQuery(FORECAST_SOURCE, point, FORECAST_RADIUS_KM);
+  const minuteQuery = useNearbyQuery(MINUTE_FORECAST_SOURCE, point, MINUTE_FORECAST_RADIUS_KM);
   useConditionSync(forecastQuery, minuteQuery.data);
   usePendingRadarRetry(minuteQuery);
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { WeatherWarning } from '@/core/api/generated';
 import type { Coordinates } from '@/core/geo/coordinates';
 import { describeWarningPeriod } from '@/core/warnings/warningText';
-import { useWarningsAt } from '@/state/alerts/useWarningsAt';
+import { useLocalWarnings } from '@/state/alerts/useLocalWarnings';
 import { useLocale } from '@/state/locale';
 import { useDeviceLocation } from '@/state/location/deviceLocation';
 import { useShowOnMap } from '@/state/mainMap';
@@ -19,9 +19,15 @@ import { Touchable } from '@/ui/common/Touchable';
 import { MAP_VIEW_BY_KIND } from './alertKinds';
 import { WarningSheet } from './WarningSheet';
 
-function WarningCard({ warning, location }: { warning: WeatherWarning; location: Coordinates }): ReactNode {
+interface WarningCardProps {
+  warning: WeatherWarning;
+  location: Coordinates;
+  locationName: string | undefined;
+}
+
+function WarningCard({ warning, location, locationName }: WarningCardProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const showOnMap = useShowOnMap();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const period = describeWarningPeriod(warning, useNow(), useLocale().uses24HourClock).headline;
@@ -31,13 +37,13 @@ function WarningCard({ warning, location }: { warning: WeatherWarning; location:
       <View style={styles.periodLine}>
         <WarningIcon size={16} weight="fill" color={colors.inverseText} />
         <AppText variant="sectionLabel" color="inverseText" style={styles.period}>
-          {period}
+          {[locationName, period].filter(Boolean).join(' · ')}
         </AppText>
       </View>
       <AppText role="heading" variant="headline" color="inverseText">
         {warning.title}
       </AppText>
-      <AppText color="inverseText" numberOfLines={3}>
+      <AppText color="inverseText" numberOfLines={isLargeText ? 8 : 4}>
         {(warning.instruction ?? warning.description).replace(/\s+/g, ' ')}
       </AppText>
       <View style={styles.buttons}>
@@ -60,12 +66,23 @@ function WarningCard({ warning, location }: { warning: WeatherWarning; location:
   );
 }
 
-/** The warnings in effect at the alert location. They follow the live feed, so a cancelled one disappears. */
+/** The warnings at the phone and at the alert place. They follow the live feed, so a cancelled one disappears. */
 export function ActiveWarningCards(): ReactNode {
   const { fix } = useDeviceLocation();
-  const location = useAlertPlace() ?? fix;
-  const warnings = useWarningsAt(location);
-  return location && warnings.map((warning) => <WarningCard key={warning.id} warning={warning} location={location} />);
+  const place = useAlertPlace();
+  const { deviceWarnings, placeWarnings } = useLocalWarnings(place ?? null);
+  return (
+    <>
+      {fix &&
+        deviceWarnings.map((warning) => (
+          <WarningCard key={warning.id} warning={warning} location={fix} locationName={place && 'Your location'} />
+        ))}
+      {place &&
+        placeWarnings.map((warning) => (
+          <WarningCard key={warning.id} warning={warning} location={place} locationName={place.name} />
+        ))}
+    </>
+  );
 }
 
 const useStyles = createStyleHook((colors) => ({

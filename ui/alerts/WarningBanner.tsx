@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { WeatherWarning } from '@/core/api/generated';
 import { describeWarningPeriod } from '@/core/warnings/warningText';
-import { useWarningsAt } from '@/state/alerts/useWarningsAt';
+import { useLocalWarnings } from '@/state/alerts/useLocalWarnings';
 import { useLocale } from '@/state/locale';
-import { useDeviceLocation } from '@/state/location/deviceLocation';
 import { useSelectedLocation } from '@/state/location/selectedLocation';
 import { useNow } from '@/state/useNow';
 import { RADIUS, SHADOWS, useTheme } from '@/theme';
@@ -17,16 +16,15 @@ import { Touchable } from '@/ui/common/Touchable';
 
 import { WarningSheet } from './WarningSheet';
 
-interface BannerProps {
-  warning: WeatherWarning;
-  otherWarnings: WeatherWarning[];
-  locationName: string | undefined;
-}
-
-function Banner({ warning, otherWarnings, locationName }: BannerProps): ReactNode {
+function Banner({ warnings, locationName }: { warnings: WeatherWarning[]; locationName?: string }): ReactNode {
   const { colors, isLargeText } = useTheme();
+  const { uses24HourClock } = useLocale();
+  const now = useNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const period = describeWarningPeriod(warning, useNow(), useLocale().uses24HourClock).headline;
+  const [warning, ...otherWarnings] = warnings;
+  if (!warning) return null;
+
+  const period = describeWarningPeriod(warning, now, uses24HourClock).headline;
   const details = [locationName, period, otherWarnings.length > 0 && `${otherWarnings.length} more`].filter(Boolean);
   return (
     <>
@@ -44,19 +42,24 @@ function Banner({ warning, otherWarnings, locationName }: BannerProps): ReactNod
           {!isLargeText && <CaretRightIcon size={14} weight="bold" color={colors.inverseText} />}
         </GradientView>
       </Touchable>
-      <WarningSheet warnings={[warning, ...otherWarnings]} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <WarningSheet warnings={warnings} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>
   );
 }
 
-/** Shows while the user is inside a warning, whatever their alert settings. */
+/** Shows while the phone or the selected place is inside a warning, whatever the alert settings. */
 export function WarningBanner(): ReactNode {
-  const { fix } = useDeviceLocation();
   const { location } = useSelectedLocation();
-  const [warning, ...otherWarnings] = useWarningsAt(fix ?? location);
-  // The chip above names another place, which the banner would seem to describe.
-  const locationName = fix && !location?.isDeviceLocation ? 'Your location' : undefined;
-  return warning && <Banner warning={warning} otherWarnings={otherWarnings} locationName={locationName} />;
+  const place = location?.isDeviceLocation ? null : location;
+  const { deviceWarnings, placeWarnings } = useLocalWarnings(place);
+  // The screen names the selected place, which an unlabelled banner would seem to describe.
+  const deviceLocationName = place ? 'Your location' : undefined;
+  return (
+    <>
+      {deviceWarnings.length > 0 && <Banner warnings={deviceWarnings} locationName={deviceLocationName} />}
+      {placeWarnings.length > 0 && <Banner warnings={placeWarnings} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { WeatherWarning } from '@/core/api/generated';
-import { describeWarningPeriod } from '@/core/warnings/warningText';
-import { useLocale } from '@/state/locale';
-import { useNow } from '@/state/useNow';
 import { AppText } from '@/ui/common/AppText';
 import { DividedList } from '@/ui/common/Card';
 import { Sheet } from '@/ui/common/Sheet';
-import { OfficialText } from '@/ui/layers/warnings/OfficialText';
+import { WarningMessage } from '@/ui/layers/warnings/WarningMessage';
+import { WarningPeriod } from '@/ui/layers/warnings/WarningPeriod';
 
 interface WarningSheetProps {
   warnings: WeatherWarning[];
@@ -17,8 +15,6 @@ interface WarningSheetProps {
 }
 
 export function WarningSheet({ warnings, ...sheetProps }: WarningSheetProps): ReactNode {
-  const now = useNow();
-  const { uses24HourClock } = useLocale();
   const onlyWarning = warnings.length === 1 ? warnings[0] : undefined;
   return (
     <Sheet {...sheetProps} title={onlyWarning?.title ?? `${warnings.length} warnings`}>
@@ -30,10 +26,8 @@ export function WarningSheet({ warnings, ...sheetProps }: WarningSheetProps): Re
                 {warning.title}
               </AppText>
             )}
-            <AppText variant="strongCaption" color="danger">
-              {describeWarningPeriod(warning, now, uses24HourClock).headline} · {warning.senderName}
-            </AppText>
-            <OfficialText text={`${warning.instruction ?? ''}\n\n${warning.description}`} />
+            <WarningPeriod warning={warning} />
+            <WarningMessage message={warning} />
           </View>
         ))}
       </DividedList>
@@ -42,5 +36,5 @@ export function WarningSheet({ warnings, ...sheetProps }: WarningSheetProps): Re
 }
 
 const styles = StyleSheet.create({
-  warning: { gap: 8 },
+  warning: { gap: 12 },
 });

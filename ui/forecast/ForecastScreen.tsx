@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useLocalForecast } from '@/state/forecast/useLocalForecast';
 import { useDeviceLocation } from '@/state/location/deviceLocation';
 import { useSelectedLocation, type SelectedLocation } from '@/state/location/selectedLocation';
+import { WarningBanner } from '@/ui/alerts/WarningBanner';
 import { Card } from '@/ui/common/Card';
 import { EmptyState } from '@/ui/common/EmptyState';
 import { Notice } from '@/ui/common/Notice';
@@ -48,6 +49,7 @@ function LocationForecast({ location, onChooseLocation }: ContentProps & { locat
         isLoading={!forecast && !errorCode}
         onChooseLocation={onChooseLocation}
       />
+      <WarningBanner />
       {staleNote !== undefined && <Notice tone="caution" message={staleNote} action={retryAction} />}
       <NextHourCard nextHour={nextHour} onRetry={errorCode ? undefined : refetch} />
       {forecast ? (

@@ -2,13 +2,18 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { POINT_WARNINGS_SOURCE } from '@/core/alerts/sources';
 import type { WeatherWarning } from '@/core/api/generated';
+import type { Coordinates } from '@/core/geo/coordinates';
+import { SAVED_PLACES } from '@/core/places/places';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import { HOME_COORDINATES } from '@/dev/fakes/location';
 import { WARNING_AT_HOME } from '@/dev/fakes/records/alerts';
+import { buildPlace } from '@/dev/fakes/records/places';
 import type { FakeServices } from '@/dev/fakes/services';
 import { advanceTime, pressControl } from '@/tests/support/renderApp';
 
 import { renderAlerts } from './renderAlerts';
+
+const SCHOOL = buildPlace(1, 'School');
 
 function setWarnings({ sourceLoader }: FakeServices, warnings: WeatherWarning[]) {
   sourceLoader.setData(POINT_WARNINGS_SOURCE, { updatedAt: WARNING_AT_HOME.issuedAt, warnings });
@@ -16,6 +21,18 @@ function setWarnings({ sourceLoader }: FakeServices, warnings: WeatherWarning[])
 
 function renderMap(...warnings: WeatherWarning[]) {
   return renderAlerts('/', (services) => setWarnings(services, warnings));
+}
+
+/** School is the alert place, and only `warnedPoint` is inside the warning. */
+function renderWithWarningAt(path: string, warnedPoint: Coordinates) {
+  return renderAlerts(path, (services) => {
+    const loadSource = services.sourceLoader.loadSource.bind(services.sourceLoader);
+    services.sourceLoader.loadSource = (source, params, signal) => {
+      setWarnings(services, (params as Coordinates | undefined)?.lat === warnedPoint.lat ? [WARNING_AT_HOME] : []);
+      return loadSource(source, params, signal);
+    };
+    return services.store.setValue(SAVED_PLACES, { places: [SCHOOL], useSavedPlaceId: SCHOOL.id });
+  });
 }
 
 function queryBanner() {
@@ -63,4 +80,25 @@ it('disappears when the warning ends, also offline', async () => {
   await advanceTime(2 * MINUTE_MS);
 
   expect(queryBanner()).toBeNull();
+});
+
+it.each([
+  ['the selected place', SCHOOL, /^In effect until/],
+  ['the phone', HOME_COORDINATES, /^Your location · In effect until/],
+])('shows a warning at %s on the Forecast tab', async (_, warnedPoint, expectedText) => {
+  await renderWithWarningAt('/forecast', warnedPoint);
+  await pressControl('button', /^Your location/);
+
+  await pressControl('radio', 'School');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  ['School', SCHOOL],
+  ['Your location', HOME_COORDINATES],
+])('labels a warning "%s" on the Alerts tab', async (expectedName, warnedPoint) => {
+  await renderWithWarningAt('/alerts', warnedPoint);
+
+  expect(screen.getByText(new RegExp(`^${expectedName} · In effect until`))).toBeOnTheScreen();
 });

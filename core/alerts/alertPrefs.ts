@@ -37,7 +37,7 @@ const storedPrefsSchema = z.object({
   uploadState: z.enum(['unsent', 'edited', 'uploaded']),
 });
 
-export type StoredAlertPrefs = z.infer<typeof storedPrefsSchema>;
+type StoredAlertPrefs = z.infer<typeof storedPrefsSchema>;
 
 /** Queued edits are applied here in order, and the server gets their result. */
 export const ALERT_PREFS: StoredValue<StoredAlertPrefs> = {

@@ -5,8 +5,12 @@ import { formatClockTime, formatTimestamp, MINUTE_MS } from '@/core/time';
 import { BASINS } from './alertPrefs';
 import type { AlertContent } from './receivedAlerts';
 
+/** There is no store push, so a suspended app gets alerts only when the system wakes it. */
+export const DELIVERY_LIMIT_TEXT =
+  'While Rainsweep is closed, alerts can arrive late or not at all. Keep your phone’s emergency alerts on.';
+
 export function formatBasins(basins: AlertPrefs['tropicalBasins']): string {
-  if (basins.length === 0) return "None, so you won't get these alerts";
+  if (basins.length === 0) return 'None, so you won’t get these alerts';
   return basins.length === BASINS.length ? 'Worldwide' : basins.map((basin) => TEXT_BY_BASIN[basin].name).join(', ');
 }
 

@@ -9,7 +9,7 @@ import type { StoredValue } from '@/core/storage/valueStore';
 const MAX_STORED_MARK_COUNT = 200;
 
 const readMarkSchema = z.object({ alertId: z.string(), includesOlder: z.boolean(), isUploaded: z.boolean() });
-export type ReadMark = z.infer<typeof readMarkSchema>;
+type ReadMark = z.infer<typeof readMarkSchema>;
 
 /** Uploaded marks stay, because the cached list can be older than they are. */
 export const READ_MARKS: StoredValue<ReadMark[]> = {

@@ -15,6 +15,7 @@ export interface AlertConditions {
   prefs: AlertPrefs;
   hasUnsentEdits: boolean;
   areNotificationsBlocked: boolean;
+  isLocationBlocked: boolean;
   isBackgroundLocationBlocked: boolean;
   /** Undefined while loading. */
   server: AlertStatus | undefined;
@@ -30,17 +31,20 @@ function findWarningProblem(server: AlertStatus, location: AlertLocation): Statu
   return server.isCheckingWarnings ? null : buildCaution('Official warnings are delayed. Check another source.');
 }
 
-function findRainProblem(
-  server: AlertStatus,
-  location: AlertLocation,
-  isBackgroundBlocked: boolean,
-): StatusMessage | null {
-  if (location.isOutdated)
+function findRainProblem(server: AlertStatus, location: AlertLocation): StatusMessage | null {
+  if (location.isOutdated) {
     return buildCaution('Rain alerts are paused: your location is out of date.', 'chooseLocation');
+  }
   if (!server.isCheckingRain) return buildCaution('Rain alerts are paused by a problem on our side.');
-  if (!server.hasRadar) return buildCaution('Rain alerts are paused: there is no recent radar here.');
-  if (location.placeName === null && isBackgroundBlocked) {
-    return buildCaution("Rain alerts can't follow you while Rainsweep is closed.", 'allowBackgroundLocation');
+  return server.hasRadar ? null : buildCaution('Rain alerts are paused: there is no recent radar here.');
+}
+
+function findTrackingProblem(conditions: AlertConditions): StatusMessage | null {
+  if (conditions.isLocationBlocked) {
+    return buildCaution('Location is off, so alerts stay at your last known location.', 'chooseLocation');
+  }
+  if (conditions.isBackgroundLocationBlocked) {
+    return buildCaution('Alerts can’t follow your location while Rainsweep is closed.', 'allowBackgroundLocation');
   }
   return null;
 }
@@ -49,12 +53,13 @@ function listServerProblems(conditions: AlertConditions): (StatusMessage | null)
   const { prefs, server } = conditions;
   if (conditions.isServerUnreachable) return [buildCaution('No connection. Alerts are paused until it returns.')];
   if (!server) return [{ tone: 'accent', text: 'Checking your alerts…' }];
-  if (conditions.hasUnsentEdits) return [buildCaution("Your latest alert settings aren't in effect yet.")];
+  if (conditions.hasUnsentEdits) return [buildCaution('Your latest alert settings aren’t in effect yet.')];
   if (!needsAlertLocation(prefs)) return [];
   if (!server.location) return [buildCaution('Local alerts are paused until they have a location.', 'chooseLocation')];
   return [
     prefs.severe ? findWarningProblem(server, server.location) : null,
-    prefs.rain ? findRainProblem(server, server.location, conditions.isBackgroundLocationBlocked) : null,
+    prefs.rain ? findRainProblem(server, server.location) : null,
+    server.location.placeName === null ? findTrackingProblem(conditions) : null,
   ];
 }
 

@@ -42,14 +42,12 @@ export class FakeBackground extends FakePermission implements BackgroundService 
   }
 }
 
-export class FakePushGateway implements PushGateway {
+class FakePushGateway implements PushGateway {
   private readonly handlers = new Set<AlertHandler>();
-  registrationCount = 0;
   /** What `collectAlerts` delivers. */
   pendingAlerts: PushedAlert[] = [];
 
   async register(): Promise<string> {
-    this.registrationCount += 1;
     return 'fake-push-token';
   }
 

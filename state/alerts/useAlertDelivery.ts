@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { ALERT_PREFS, uploadAlertPrefs } from '@/core/alerts/alertPrefs';
@@ -13,13 +12,10 @@ import { useDeviceUpload } from '@/state/useDeviceUpload';
 import { invalidateLayerSources } from '@/state/useSourceQuery';
 import { useStoredValue } from '@/state/useStoredValue';
 
+import { openAlert } from './openAlert';
 import { useBackgroundLocationPermission } from './permissions';
 import { useAlertPrefs } from './useAlertPrefs';
 import { useLiveUpdates } from './useLiveUpdates';
-
-export function openAlert(alertId: string): void {
-  router.push({ pathname: '/alert/[alertId]', params: { alertId } });
-}
 
 function useAlertUploads(): void {
   const services = useServices();

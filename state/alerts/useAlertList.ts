@@ -45,8 +45,9 @@ export function useAlertList(): AlertList {
     hasOlderFailed: older.isError,
     loadOlderAlerts: () => {
       setHasRequestedOlder(true);
-      if (firstCursor !== undefined && !older.isFetching && (older.hasNextPage || !older.data))
+      if (firstCursor !== undefined && !older.isFetching && (older.hasNextPage || !older.data)) {
         void older.fetchNextPage();
+      }
     },
     markAllRead: () => setReadMarks((marks) => (alerts?.[0] ? addReadMark(marks, alerts[0].id, true) : marks)),
   };

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { ALERT_STATUS_KEY, ALERT_STATUS_SOURCE } from '@/core/alerts/sources';
 import { listStatusMessages, type StatusMessage } from '@/core/alerts/statusMessages';
+import { useDeviceLocation } from '@/state/location/deviceLocation';
 import { invalidateLayerSources, useSourceQuery } from '@/state/useSourceQuery';
 
 import { isPermissionMissing, useBackgroundLocationPermission, useNotificationPermission } from './permissions';
@@ -22,6 +23,7 @@ export function useStatusMessages(): StatusMessage[] {
     prefs: useAlertPrefs().prefs,
     hasUnsentEdits: useHasPendingEdits(),
     areNotificationsBlocked: isPermissionMissing(useNotificationPermission()),
+    isLocationBlocked: useDeviceLocation().status === 'denied',
     isBackgroundLocationBlocked: isPermissionMissing(useBackgroundLocationPermission()),
     server,
     isServerUnreachable: errorCode !== undefined,

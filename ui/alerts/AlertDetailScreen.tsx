@@ -25,7 +25,7 @@ function AlertDetail({ alertId }: { alertId: string }): ReactNode {
     return (
       <>
         <AlertSummary alert={alert} />
-        {errorCode !== undefined && <Notice tone="caution" message="Couldn't load the details." action={retryAction} />}
+        {errorCode !== undefined && <Notice tone="caution" message="Couldn’t load the details." action={retryAction} />}
         {alert.officialText ? (
           <Section title="Official text" footnote="As issued when this alert was sent. The map has any later changes.">
             <Card>
@@ -48,7 +48,7 @@ function AlertDetail({ alertId }: { alertId: string }): ReactNode {
   }
   if (errorCode) {
     const message = 'Check your connection and try again.';
-    return <EmptyState icon={CloudSlashIcon} title="Couldn't load this alert" message={message} action={retryAction} />;
+    return <EmptyState icon={CloudSlashIcon} title="Couldn’t load this alert" message={message} action={retryAction} />;
   }
   return (
     <Card accessible aria-label="Loading alert" style={styles.skeleton}>

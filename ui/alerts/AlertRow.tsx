@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { AlertEvent } from '@/core/api/generated';
 import { formatClockTime } from '@/core/time';
-import { openAlert } from '@/state/alerts/useAlertDelivery';
+import { openAlert } from '@/state/alerts/openAlert';
 import { useLocale } from '@/state/locale';
 import { createStyleHook, RADIUS, useTheme } from '@/theme';
 import { AppText } from '@/ui/common/AppText';

@@ -21,8 +21,9 @@ export function AlertStatusLines(): ReactNode {
   };
 
   return useStatusMessages().map(({ tone, text, action }) => {
-    if (tone === 'caution')
+    if (tone === 'caution') {
       return <Notice key={text} tone={tone} message={text} action={action && actionByName[action]} />;
+    }
     const ToneIcon = ICON_BY_TONE[tone];
     return (
       <View key={text} accessible style={styles.line}>

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { groupAlertsByDay, type AlertDay } from '@/core/alerts/alertDays';
+import { DELIVERY_LIMIT_TEXT } from '@/core/alerts/alertText';
 import { MINUTE_MS } from '@/core/time';
 import { useAlertList, type AlertList } from '@/state/alerts/useAlertList';
 import { useUnreadAlertCount } from '@/state/alerts/useUnreadAlertCount';
@@ -39,8 +40,8 @@ function ListHeader({ onMarkAllRead }: { onMarkAllRead(): void }): ReactNode {
   return (
     <View style={styles.header}>
       <ScreenHeader title="Alerts" action={buttons} />
-      <AlertStatusLines />
       <ActiveWarningCards />
+      <AlertStatusLines />
     </View>
   );
 }
@@ -59,14 +60,13 @@ function DaySection({ day }: { day: AlertDay }): ReactNode {
 
 function ListFooter({ list }: { list: AlertList }): ReactNode {
   if (list.data?.length === 0) {
-    const message = "Rain, severe weather, hurricane and earthquake alerts will appear here as they're sent.";
-    return <EmptyState icon={BellIcon} title="No alerts yet" message={message} />;
+    return <EmptyState icon={BellIcon} title="No alerts yet" message={DELIVERY_LIMIT_TEXT} />;
   }
   if (!list.data && list.errorCode) {
     return (
       <EmptyState
         icon={CloudSlashIcon}
-        title="Couldn't load your alerts"
+        title="Couldn’t load your alerts"
         message="Check your connection and try again."
         action={{ label: 'Try again', onPress: list.refetch }}
       />
@@ -84,7 +84,7 @@ function ListFooter({ list }: { list: AlertList }): ReactNode {
     );
   }
   const retryAction = { label: 'Try again', onPress: list.loadOlderAlerts };
-  return list.hasOlderFailed && <Notice tone="caution" message="Couldn't load older alerts." action={retryAction} />;
+  return list.hasOlderFailed && <Notice tone="caution" message="Couldn’t load older alerts." action={retryAction} />;
 }
 
 export function AlertsScreen(): ReactNode {

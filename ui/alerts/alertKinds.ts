@@ -6,15 +6,16 @@ import { PulseIcon } from 'phosphor-react-native/src/icons/Pulse';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 
 import type { AlertEvent } from '@/core/api/generated';
+import { ICON_COLORS } from '@/theme/iconColors';
 
 type AlertKind = AlertEvent['kind'];
 
 export const ICON_PROPS_BY_KIND: Record<AlertKind, { icon: Icon; iconColor?: string }> = {
-  severe: { icon: WarningIcon, iconColor: '#E2554E' },
+  severe: { icon: WarningIcon, iconColor: ICON_COLORS.red },
   rain: { icon: CloudRainIcon },
-  tropical: { icon: HurricaneIcon, iconColor: '#A06BE0' },
-  quake: { icon: PulseIcon, iconColor: '#C9820E' },
-  test: { icon: BellRingingIcon, iconColor: '#1BA390' },
+  tropical: { icon: HurricaneIcon, iconColor: ICON_COLORS.purple },
+  quake: { icon: PulseIcon, iconColor: ICON_COLORS.amber },
+  test: { icon: BellRingingIcon, iconColor: ICON_COLORS.teal },
 };
 
 export const MAP_VIEW_BY_KIND = {

@@ -2,12 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { GUTTER } from '@/theme';
+import { AlertSetupNotice } from '@/ui/alerts/AlertSetupNotice';
 
 import { useEnabledLayers } from './useEnabledLayers';
 
 const NOTICE_GAP = 6;
 
-/** The notices of every enabled layer. They scroll when they do not fit, as on a small phone that is offline. */
+/** The notices of the enabled layers and of alert setup. They scroll when they do not fit, as on a small phone. */
 export function LayerNotices(): ReactNode {
   const layers = useEnabledLayers();
   const [height, setHeight] = useState(0);
@@ -25,6 +26,7 @@ export function LayerNotices(): ReactNode {
       {layers.map(({ id, Notices }) => (
         <Notices key={id} />
       ))}
+      <AlertSetupNotice />
     </ScrollView>
   );
 }

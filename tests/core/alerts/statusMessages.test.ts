@@ -8,6 +8,7 @@ function listTexts(conditions: Partial<AlertConditions>) {
     prefs: DEFAULT_ALERT_PREFS,
     hasUnsentEdits: false,
     areNotificationsBlocked: false,
+    isLocationBlocked: false,
     isBackgroundLocationBlocked: false,
     server: WORKING_ALERT_STATUS,
     isServerUnreachable: false,
@@ -30,14 +31,15 @@ it.each<[string, Partial<AlertConditions>]>([
   ['Notifications are off', { areNotificationsBlocked: true }],
   ['Checking', { server: undefined }],
   ['No connection', { isServerUnreachable: true }],
-  ["aren't in effect yet", { hasUnsentEdits: true }],
+  ['aren’t in effect yet', { hasUnsentEdits: true }],
   ['until they have a location', changeServer({ location: null })],
   ['warnings are delayed', changeServer({ isCheckingWarnings: false })],
   ['cover the US only', changeLocation({ lat: 52.4, lon: 4.9 })],
   ['location is out of date', changeLocation({ isOutdated: true })],
   ['problem on our side', changeServer({ isCheckingRain: false })],
   ['no recent radar', changeServer({ hasRadar: false })],
-  ["can't follow you", { isBackgroundLocationBlocked: true }],
+  ['can’t follow you', { isBackgroundLocationBlocked: true }],
+  ['Location is off', { isLocationBlocked: true, isBackgroundLocationBlocked: true }],
 ])('says only "%s"', (expectedText, conditions) => {
   expect(listTexts(conditions)).toEqual([expect.stringContaining(expectedText)]);
 });
@@ -46,6 +48,12 @@ it('needs no background permission for a chosen place', () => {
   expect(listTexts({ ...changeLocation({ placeName: 'Cabin' }), isBackgroundLocationBlocked: true })).toEqual([
     'Watching Cabin',
   ]);
+});
+
+it('reports the missing background permission when only warnings are on', () => {
+  const prefs = { ...DEFAULT_ALERT_PREFS, rain: false, quake: false };
+
+  expect(listTexts({ prefs, isBackgroundLocationBlocked: true })).toEqual([expect.stringContaining('can’t follow')]);
 });
 
 it('omits the problems of alerts that are switched off', () => {

@@ -45,7 +45,7 @@ it('shows what the notification said when the server is unreachable', async () =
   });
 
   expect(screen.getByText(SEVERE_ALERT.body)).toBeOnTheScreen();
-  expect(screen.getByText("Couldn't load the details.")).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t load the details.')).toBeOnTheScreen();
 });
 
 it('explains an alert that has been pruned', async () => {

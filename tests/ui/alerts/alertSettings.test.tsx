@@ -9,7 +9,7 @@ import { renderAlerts } from './renderAlerts';
 
 const PATH = '/alert-settings';
 const PREFS_ROUTE = 'PUT /alerts/prefs';
-const PENDING_TEXT = /will apply when you're back online/;
+const PENDING_TEXT = /will apply when you’re back online/;
 
 function getUploadedPrefs(http: FakeHttp) {
   return http.listRequests(PREFS_ROUTE).at(-1)?.body;
@@ -59,9 +59,14 @@ it('uploads the chosen basins', async () => {
   expect(getUploadedPrefs(http)).toMatchObject({ tropicalBasins: ['AL', 'EP', 'CP', 'IO', 'SH'] });
 });
 
+it('starts the background work with the default preferences', async () => {
+  const { background } = await renderAlerts(PATH);
+
+  expect(background.work).toEqual({ tracksLocation: true, collectsAlerts: true });
+});
+
 it('stops the background work when alerts are switched off', async () => {
   const { background } = await renderAlerts(PATH);
-  expect(background.work).toEqual({ tracksLocation: true, collectsAlerts: true });
 
   await pressControl('switch', /^Allow alerts/);
 
@@ -108,11 +113,28 @@ it('starts location updates once background location is allowed', async () => {
 it.each([
   [{ status: 204 }, 'Test alert sent.'],
   [{ status: 429, data: { code: 'rate_limited', message: '' } }, /Wait a minute/],
-  ['unreachable' as const, /Couldn't send a test alert/],
+  ['unreachable' as const, /Couldn’t send a test alert/],
 ])('reports the response %j to a test alert', async (response, expectedText) => {
   await renderAlerts(PATH, ({ http }) => http.setHandler('POST /alerts/test', () => response));
 
   await pressControl('button', 'Send a test alert');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('says that a test alert shows no notification while notifications are off', async () => {
+  await renderAlerts(PATH, ({ http, notifications }) => {
+    http.setHandler('POST /alerts/test', () => ({ status: 204 }));
+    notifications.permission = 'denied';
+  });
+
+  await pressControl('button', 'Send a test alert');
+
+  expect(screen.getByText(/Alerts tab only/)).toBeOnTheScreen();
+});
+
+it('does not name the current location as the alert location while location is off', async () => {
+  await renderAlerts(PATH, ({ location }) => (location.permission = 'denied'));
+
+  expect(screen.getByText('Location is off. Choose a place.')).toBeOnTheScreen();
 });

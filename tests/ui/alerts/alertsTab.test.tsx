@@ -36,7 +36,7 @@ it('says "No alerts yet" for an empty list', async () => {
 it('does not show a failure as an empty list', async () => {
   await renderAlerts('/alerts', ({ sourceLoader }) => sourceLoader.setFailure(ALERT_PAGE_SOURCE));
 
-  expect(screen.getByText("Couldn't load your alerts")).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t load your alerts')).toBeOnTheScreen();
 });
 
 it('lists alerts newest first under their local day', async () => {
@@ -93,7 +93,7 @@ it('says when older alerts fail to load', async () => {
 
   await scrollToEnd();
 
-  expect(screen.getByText("Couldn't load older alerts.")).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t load older alerts.')).toBeOnTheScreen();
 });
 
 it('shows the stored list, and that alerts are paused, when it starts offline', async () => {

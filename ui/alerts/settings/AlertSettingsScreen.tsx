@@ -7,8 +7,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { isPermissionMissing, useNotificationPermission } from '@/state/alerts/permissions';
 import { useAlertPrefs, useHasPendingEdits } from '@/state/alerts/useAlertPrefs';
+import { useDeviceLocation } from '@/state/location/deviceLocation';
 import { useAlertPlace } from '@/state/places/usePlaces';
 import { GUTTER } from '@/theme';
+import { ICON_COLORS } from '@/theme/iconColors';
 import { buildPermissionAction } from '@/ui/alerts/permissionAction';
 import { ListCard } from '@/ui/common/Card';
 import { FontScaleLimit } from '@/ui/common/FontScaleLimit';
@@ -33,16 +35,29 @@ function PendingEditsFooter(): ReactNode {
   return (
     <View style={[styles.footer, { marginBottom: useBottomClearance() }]}>
       <FontScaleLimit maxScale={FOOTER_MAX_FONT_SCALE}>
-        <Notice tone="caution" icon={CloudArrowUpIcon} message="Changes will apply when you're back online." />
+        <Notice tone="caution" icon={CloudArrowUpIcon} message="Changes will apply when you’re back online." />
       </FontScaleLimit>
     </View>
+  );
+}
+
+function AlertLocationRow(): ReactNode {
+  const alertPlace = useAlertPlace();
+  const { status } = useDeviceLocation();
+  return (
+    <ListRow
+      icon={MapPinIcon}
+      iconColor={ICON_COLORS.teal}
+      title="Alert location"
+      subtitle={alertPlace?.name ?? (status === 'denied' ? 'Location is off. Choose a place.' : 'Current location')}
+      onPress={() => router.push('/places')}
+    />
   );
 }
 
 export function AlertSettingsScreen(): ReactNode {
   const editor = useAlertPrefs();
   const hasPendingEdits = useHasPendingEdits();
-  const alertPlace = useAlertPlace();
   const notificationPermission = useNotificationPermission();
   const { enabled } = editor.prefs;
 
@@ -53,7 +68,7 @@ export function AlertSettingsScreen(): ReactNode {
         {enabled && isPermissionMissing(notificationPermission) && (
           <Notice
             tone="caution"
-            message="Notifications are off for Rainsweep, so you'll only see alerts inside the app."
+            message="Notifications are off for Rainsweep, so you’ll only see alerts inside the app."
             action={buildPermissionAction(notificationPermission, 'Allow notifications')}
           />
         )}
@@ -61,19 +76,11 @@ export function AlertSettingsScreen(): ReactNode {
           <SwitchRow
             icon={BellIcon}
             title="Allow alerts"
-            subtitle={!enabled && "You won't be alerted, even to severe weather"}
+            subtitle={!enabled && 'You won’t be alerted, even to severe weather'}
             isOn={enabled}
             onChange={(isOn) => editor.editPrefs({ enabled: isOn })}
           />
-          {enabled && (
-            <ListRow
-              icon={MapPinIcon}
-              iconColor="#1BA390"
-              title="Alert location"
-              subtitle={alertPlace?.name ?? 'Wherever you are'}
-              onPress={() => router.push('/places')}
-            />
-          )}
+          {enabled && <AlertLocationRow />}
         </ListCard>
         {enabled && (
           <>

@@ -9,6 +9,7 @@ import { stepQuietMinute } from '@/core/alerts/alertPrefs';
 import { formatMinuteOfDay } from '@/core/alerts/alertText';
 import type { AlertPrefsEditor } from '@/state/alerts/useAlertPrefs';
 import { useLocale } from '@/state/locale';
+import { ICON_COLORS } from '@/theme/iconColors';
 import { AppText } from '@/ui/common/AppText';
 import { ListCard } from '@/ui/common/Card';
 import { IconButton } from '@/ui/common/IconButton';
@@ -53,7 +54,7 @@ export function QuietHoursSettings({ prefs, editPrefs }: AlertPrefsEditor): Reac
       <ListCard>
         <SwitchRow
           icon={MoonIcon}
-          iconColor="#6C7FE0"
+          iconColor={ICON_COLORS.indigo}
           title="Quiet hours"
           subtitle="Alerts arrive silently"
           isOn={prefs.quietHours}

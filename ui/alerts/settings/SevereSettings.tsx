@@ -1,6 +1,7 @@
 import { BinocularsIcon } from 'phosphor-react-native/src/icons/Binoculars';
 import type { ReactNode } from 'react';
 
+import { DELIVERY_LIMIT_TEXT } from '@/core/alerts/alertText';
 import type { AlertPrefsEditor } from '@/state/alerts/useAlertPrefs';
 import { ICON_PROPS_BY_KIND } from '@/ui/alerts/alertKinds';
 import { ListCard } from '@/ui/common/Card';
@@ -9,10 +10,7 @@ import { SwitchRow } from '@/ui/common/SwitchRow';
 
 export function SevereSettings({ prefs, editPrefs }: AlertPrefsEditor): ReactNode {
   return (
-    <Section
-      title="Severe weather"
-      footnote="While Rainsweep is closed, alerts can arrive late or not at all. Keep your phone's emergency alerts on."
-    >
+    <Section title="Severe weather" footnote={DELIVERY_LIMIT_TEXT}>
       <ListCard>
         <SwitchRow
           {...ICON_PROPS_BY_KIND.severe}

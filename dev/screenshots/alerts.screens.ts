@@ -1,8 +1,10 @@
+import { LAST_CHOSEN_PLACE } from '@/core/location/chosenPlace';
 import { HOME_COORDINATES } from '@/dev/fakes/location';
-import { FIXED_ALERT_PAGE, WARNING_AT_HOME, WORKING_ALERT_STATUS } from '@/dev/fakes/records/alerts';
+import { FIXED_ALERT_PAGE, RAIN_ALERT, WARNING_AT_HOME, WORKING_ALERT_STATUS } from '@/dev/fakes/records/alerts';
+import { DENVER } from '@/dev/fakes/records/places';
 import { API_URL } from '@/tests/browser/support/addresses';
 import { issueTornadoWarning } from '@/tests/browser/support/issueTornadoWarning';
-import { openApp } from '@/tests/browser/support/openApp';
+import { openApp, seedStoredValue } from '@/tests/browser/support/openApp';
 import { expect, test } from '@/tests/browser/support/test';
 
 import { captureScreen } from './captureScreen';
@@ -33,10 +35,36 @@ test('alerts without permissions', async ({ page }) => {
   await captureScreen(page, 'alert-settings-denied');
 });
 
+test('alert setup without background location', async ({ page }) => {
+  await openApp(page, { backgroundLocationPermission: 'requestable' });
+  await captureScreen(page, 'alert-setup-notice');
+  await page.getByRole('button', { name: /Alerts aren’t ready/ }).click();
+  await captureScreen(page, 'alert-setup-background');
+});
+
+test('alert setup without location', async ({ page }) => {
+  await seedStoredValue(page, LAST_CHOSEN_PLACE, DENVER);
+  await openApp(page, { locationPermission: 'denied', layerPrefs: { enabled: { radar: false } } });
+  await page.getByRole('button', { name: /Alerts aren’t ready/ }).click();
+  await captureScreen(page, 'alert-setup-place');
+});
+
+test('alerts that are loading', async ({ page }) => {
+  await page.route(`${API_URL}/**`, () => undefined);
+  await openApp(page, { path: '/alerts' });
+  await captureScreen(page, 'alerts-loading');
+});
+
+test('alert that has been pruned', async ({ page }) => {
+  await openApp(page, { path: `/alert/${RAIN_ALERT.id}` });
+  await expect(page.getByText('See all alerts')).toBeVisible();
+  await captureScreen(page, 'alert-pruned');
+});
+
 test('alerts offline', async ({ page }) => {
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await openApp(page, { path: '/alerts' });
-  await expect(page.getByText("Couldn't load your alerts")).toBeVisible();
+  await expect(page.getByText('Couldn’t load your alerts')).toBeVisible();
   await captureScreen(page, 'alerts-error');
   await page.getByRole('button', { name: 'Alert settings' }).click();
   await page.getByRole('switch', { name: 'A storm forms' }).click();
@@ -55,6 +83,9 @@ test('tornado warning', async ({ page, request }) => {
   const withdrawWarning = await issueTornadoWarning(request, HOME_COORDINATES);
   await expect(page.getByText('Tornado Warning')).toBeVisible();
   await captureScreen(page, 'warning-banner');
+  await page.getByRole('tab', { name: 'Forecast' }).click();
+  await expect(page.getByText('Today')).toBeVisible();
+  await captureScreen(page, 'forecast-warning');
   await page.getByRole('tab', { name: 'Alerts' }).click();
   await page.getByRole('button', { name: 'Read more' }).first().click();
   await captureScreen(page, 'warning-text');

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { MINUTE_MS } from '@/core/time';
 import { buildForecast } from '@/dev/fakes/records/forecast';
 import { buildMinuteForecast, type FakeWeather } from '@/dev/fakes/records/minuteForecast';
+import { FAIR_WEATHER_COORDINATES } from '@/tests/browser/support/locations';
 import { openApp } from '@/tests/browser/support/openApp';
 import { expect, test } from '@/tests/browser/support/test';
 
@@ -18,6 +19,7 @@ async function stubNextHour(page: Page, weather: FakeWeather): Promise<void> {
 }
 
 test('forecast with rain approaching', async ({ page }) => {
+  await stubNextHour(page, 'starting');
   await openApp(page, { path });
   await expect(page.getByText('Today')).toBeVisible();
   await expect(page.getByText(/rain in \d+ min/)).toBeVisible();
@@ -31,14 +33,15 @@ test('forecast days', async ({ page }) => {
     .getByRole('listitem')
     .last()
     .evaluate((row) => {
-      new ResizeObserver(() => row.scrollIntoView()).observe(row);
+      // Each variant has another size, which changes the scroll position of the last row.
+      setInterval(() => row.scrollIntoView(), 100);
     });
   await captureScreen(page, 'forecast-days');
 });
 
 const WEATHER_LOCATIONS = [
-  ['dry', { lat: 39.74, lon: -104.99 }],
-  ['possible', { lat: 39.74, lon: -104.99 }],
+  ['dry', FAIR_WEATHER_COORDINATES],
+  ['possible', FAIR_WEATHER_COORDINATES],
   ['raining', { lat: 45, lon: -86.5 }],
   ['snowing', { lat: 46.3, lon: -110.5 }],
 ] as const;
@@ -46,10 +49,7 @@ const WEATHER_LOCATIONS = [
 for (const [weather, coordinates] of WEATHER_LOCATIONS) {
   test(`forecast when ${weather}`, async ({ page }) => {
     await stubNextHour(page, weather);
-    await openApp(page, {
-      path,
-      coordinates,
-    });
+    await openApp(page, { path, coordinates });
     await expect(page.getByText('Today')).toBeVisible();
     await captureScreen(page, `forecast-${weather}`);
   });

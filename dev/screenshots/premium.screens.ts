@@ -1,7 +1,10 @@
-import type { Page } from '@playwright/test';
+import type { APIRequestContext, Page } from '@playwright/test';
 
+import { zWarningsResponse } from '@/core/api/generated/zod.gen';
+import { computeBounds, type Coordinates } from '@/core/geo/coordinates';
 import { HAS_ADS_CONSENT } from '@/core/preferences';
 import type { FakeBilling } from '@/dev/fakes/billing';
+import { API_URL } from '@/tests/browser/support/addresses';
 import { moveCamera, pressMap } from '@/tests/browser/support/map';
 import { openApp, seedStoredValue } from '@/tests/browser/support/openApp';
 import { openPremiumApp } from '@/tests/browser/support/premium';
@@ -18,14 +21,39 @@ async function selectOption(page: Page, name: RegExp): Promise<void> {
   await expect(page.getByText(/min ago$|^just now$/)).toBeVisible();
 }
 
+/** The stand-in storm moves with the server's age, and its tornado warning moves with it. */
+async function findTornadoWarningCenter(request: APIRequestContext): Promise<Coordinates> {
+  const response = await request.get(`${API_URL}/layers/warnings`);
+  const { warnings } = zWarningsResponse.parse(await response.json());
+  const warning = warnings.find(({ event }) => event === 'Tornado Warning');
+  const [west, south, east, north] = computeBounds(warning?.area.coordinates.flat(2) ?? []);
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}
+
 test('upgrade', async ({ page }) => {
   await openApp(page, { path: '/upgrade' });
   const buyButton = page.getByRole('button', { name: /^Buy Premium ·/ });
   await expect(buyButton).toBeVisible();
   await captureScreen(page, 'upgrade');
+  await configureStore(page, { nextResult: 'failed' });
+  await buyButton.click();
+  await captureScreen(page, 'upgrade-failed');
   await configureStore(page, { nextResult: 'pending' });
   await buyButton.click();
   await captureScreen(page, 'upgrade-pending');
+});
+
+test('upgrade without a store', async ({ page }) => {
+  await openApp(page, { path: '/settings' });
+  await configureStore(page, { isAvailable: false });
+  await page.getByRole('button', { name: /^Upgrade to Premium/ }).click();
+  await captureScreen(page, 'upgrade-store-unavailable');
+});
+
+test('upgrade after a purchase', async ({ page }) => {
+  await openPremiumApp(page, '/settings');
+  await page.getByRole('button', { name: /^Rainsweep Premium/ }).click();
+  await captureScreen(page, 'upgrade-owned');
 });
 
 test('locked entry points', async ({ page }) => {
@@ -35,7 +63,7 @@ test('locked entry points', async ({ page }) => {
   await captureScreen(page, 'map-ad');
 });
 
-test('pro radar', async ({ page }) => {
+test('pro radar', async ({ page, request }) => {
   await openPremiumApp(page, '/pro-radar');
   await expect(page.getByText('Nearest first')).toBeVisible();
   await captureScreen(page, 'pro-radar-stations');
@@ -43,9 +71,9 @@ test('pro radar', async ({ page }) => {
   await captureScreen(page, 'pro-radar-reflectivity');
 
   await selectOption(page, /^Velocity/);
-  const couplet = { lat: 38.652, lon: -96.19 };
-  await moveCamera(page, { center: { ...couplet, lat: 38.6 }, zoom: 9 });
-  await pressMap(page, couplet);
+  const stormCenter = await findTornadoWarningCenter(request);
+  await moveCamera(page, { center: stormCenter, zoom: 9 });
+  await pressMap(page, stormCenter);
   await captureScreen(page, 'pro-radar-velocity');
   await page.getByRole('button', { name: 'Tornado Warning', exact: true }).click();
   await expect(page.getByRole('dialog').getByText(/take cover now/i)).toBeVisible();

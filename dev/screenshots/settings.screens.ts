@@ -41,6 +41,15 @@ test('saved places', async ({ page }) => {
   await captureScreen(page, 'places-rename');
 });
 
+test('saved places with location off', async ({ page }) => {
+  await seedStoredValue(page, SAVED_PLACES, PLACES);
+  await openApp(page, { path: '/places', locationPermission: 'denied' });
+  await page.getByRole('button', { name: 'Delete Home' }).click();
+  await captureScreen(page, 'places-delete');
+  await page.getByRole('button', { name: 'Delete place' }).click();
+  await captureScreen(page, 'places-location-off');
+});
+
 test('dropped pin and location switcher', async ({ page }) => {
   await seedStoredValue(page, SAVED_PLACES, PLACES);
   await openApp(page, { locationPermission: 'denied' });

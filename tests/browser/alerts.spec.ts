@@ -5,11 +5,9 @@ import type { FakeNotifications } from '@/dev/fakes/alerts';
 
 import { API_URL } from './support/addresses';
 import { issueTornadoWarning } from './support/issueTornadoWarning';
+import { FAIR_WEATHER_COORDINATES } from './support/locations';
 import { openApp } from './support/openApp';
 import { expect, test } from './support/test';
-
-// The stand-in weather never alerts here.
-const DENVER = { lat: 39.74, lon: -104.99 };
 
 function listNotificationTitles(page: Page) {
   return page.evaluate(() =>
@@ -20,11 +18,11 @@ function listNotificationTitles(page: Page) {
 test('a warning travels from the feed over the WebSocket to the Alerts tab', async ({ page, request }) => {
   const sentFrames: string[] = [];
   page.on('websocket', (socket) => socket.on('framesent', ({ payload }) => sentFrames.push(String(payload))));
-  await openApp(page, { path: '/alerts', coordinates: DENVER });
+  await openApp(page, { path: '/alerts', coordinates: FAIR_WEATHER_COORDINATES });
   await expect(page.getByText(/Watching your location|no recent radar/)).toBeVisible();
   await expect(page.getByText('No alerts yet')).toBeVisible();
 
-  const withdrawWarning = await issueTornadoWarning(request, DENVER);
+  const withdrawWarning = await issueTornadoWarning(request, FAIR_WEATHER_COORDINATES);
 
   await expect(page.getByRole('button', { name: /^Tornado Warning, .* unread/ })).toBeVisible();
   await expect.poll(() => sentFrames).toContainEqual(expect.stringContaining('alertIds'));

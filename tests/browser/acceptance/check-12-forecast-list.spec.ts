@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 
+import { FAIR_WEATHER_COORDINATES } from '@/tests/browser/support/locations';
 import { openApp } from '@/tests/browser/support/openApp';
 import { expect, test } from '@/tests/browser/support/test';
 
@@ -20,7 +21,7 @@ function listClippedTexts(row: Locator) {
 
 for (const fontScale of [1, 2]) {
   test(`all 10 daily rows are fully visible on a small screen at ${fontScale * 100}% text`, async ({ page }) => {
-    await openApp(page, { path: '/forecast', fontScale });
+    await openApp(page, { path: '/forecast', coordinates: FAIR_WEATHER_COORDINATES, fontScale });
     const rows = page.getByRole('list', { name: 'Daily forecast' }).getByRole('listitem');
     await expect(rows).toHaveCount(10);
     await expect(page.getByRole('progressbar')).toHaveCount(0);

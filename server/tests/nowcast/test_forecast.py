@@ -29,6 +29,11 @@ class TestOnset:
 
         assert probability[0, 0] < 0.6 <= probability[0, 1]
 
+    def test_the_upstream_point_of_one_grid_cell_gets_the_rain_first(self, nowcast):
+        _, probability = nowcast.forecast_points([(160, 172), (160, 173)], [20])
+
+        assert probability[0, 0] > probability[1, 0]
+
     def test_a_receding_storm_brings_no_rain(self, nowcast):
         rate, probability = nowcast.forecast_points([(160, 65)], np.arange(61))
 

@@ -15,15 +15,15 @@ from rainsweep.nowcast.grids import (
     merge_channels,
     sample_image,
 )
-from rainsweep.nowcast.motion import MOTION_LEVEL, MotionField
+from rainsweep.nowcast.motion import MOTION_LEVEL, SYSTEM_LEVEL, MotionField
 from rainsweep.nowcast.reflectivity import FloatArray
 from rainsweep.nowcast.sequence import GridFrame, RadarSequence
 
 LEVEL_COUNT = 6
 CONTEXT_LEVEL = 1
-TREND_LEVELS = (2, 3, 5)
-SYSTEM_LEVELS = (1, 3)
-LOCAL_LEVELS = (1, 3)
+STATE_LEVELS = (0, 1, 2, 3, 5)
+TREND_LEVELS = (2, 5)
+LOCAL_LEVEL = 3
 CORE_INTENSITY = 18
 MAX_ECHO_DISTANCE_KM = 80
 
@@ -38,7 +38,7 @@ class ContextChannel(IntEnum):
 
 @dataclass(frozen=True)
 class FeatureImages:
-    """`context` is at CONTEXT_LEVEL; the others are keyed by pyramid level.
+    """`context` is at CONTEXT_LEVEL and `local` at LOCAL_LEVEL; the others are keyed by pyramid level.
 
     state: intensity, rain fraction, core intensity, latest change along the motion.
     trend: mean change along the motion, magnitude of the latest change, gradient along the motion, coverage.
@@ -48,7 +48,7 @@ class FeatureImages:
     context: FloatArray
     state: dict[int, FloatArray]
     trend: dict[int, FloatArray]
-    local: dict[int, FloatArray]
+    local: FloatArray
 
     def sample_context(self, positions_xy: FloatArray) -> FloatArray:
         return sample_image(self.context, positions_xy, CONTEXT_LEVEL)
@@ -59,8 +59,8 @@ class FeatureImages:
             self.sample_context(upstream_xy),
             *(sample_image(image, upstream_xy, level) for level, image in self.state.items()),
             *(sample_image(image, upstream_xy, level) for level, image in self.trend.items()),
-            *(sample_image(self.state[level], system_xy, level) for level in SYSTEM_LEVELS),
-            *(sample_image(image, target_xy, level) for level, image in self.local.items()),
+            sample_image(self.state[SYSTEM_LEVEL], system_xy, SYSTEM_LEVEL),
+            sample_image(self.local, target_xy, LOCAL_LEVEL),
         ]
         # Copying the four channels as one 16-byte element is several times faster.
         return np.hstack([sample[0].view(np.complex128) for sample in samples]).view(np.float32)
@@ -83,6 +83,7 @@ def build_feature_images(sequence: RadarSequence, motion: MotionField) -> Featur
     local = merge_channels(
         intensities[-1], intensities.mean(axis=0), intensities.min(axis=0), step_changes.mean(axis=0)
     )
+    state_pyramid = _build_state_pyramid(sequence, step_changes[-1])
     return FeatureImages(
         context=merge_channels(
             _compute_echo_distance(intensities[-1]),
@@ -90,9 +91,9 @@ def build_feature_images(sequence: RadarSequence, motion: MotionField) -> Featur
             coverage,
             np.sqrt(velocity[..., 0] ** 2 + velocity[..., 1] ** 2),
         ),
-        state=dict(enumerate(_build_state_pyramid(sequence, step_changes[-1]))),
+        state={level: state_pyramid[level] for level in STATE_LEVELS},
         trend=_select_levels(trend, TREND_LEVELS),
-        local=_select_levels(local, LOCAL_LEVELS),
+        local=downsample_image(local, LOCAL_LEVEL - 1),
     )
 
 

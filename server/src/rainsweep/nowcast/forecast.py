@@ -7,19 +7,18 @@ import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
 from rainsweep.nowcast.features import FeatureImages, build_feature_images
-from rainsweep.nowcast.grids import build_interpolation_weights, build_positions, sample_image
+from rainsweep.nowcast.grids import build_positions, sample_image
+from rainsweep.nowcast.interpolation import LeadWeights, build_lead_weights
 from rainsweep.nowcast.motion import MOTION_LEVEL, estimate_motion_field, trace_displacements
 from rainsweep.nowcast.network import MODEL_LEAD_MINUTES, Network, convert_logits_to_probability, load_network
 from rainsweep.nowcast.rates import compute_rates, estimate_cutoffs
 from rainsweep.nowcast.reflectivity import RAIN_MM_PER_HR, FloatArray, convert_dbz_to_rate
-from rainsweep.nowcast.sequence import CEILING_DBZ, convert_pixels_to_positions, locate_cells, prepare_sequence
+from rainsweep.nowcast.sequence import CEILING_DBZ, convert_pixels_to_positions, prepare_sequence
 from rainsweep.nowcast.trajectories import MAX_POINT_COUNT, sample_trajectories
 
 MAX_LEAD_MINUTES = 90
 # The distance that rain at 80 km/h travels in MAX_LEAD_MINUTES.
 REGION_MARGIN_KM = 120
-# Lead 0 is the observation. Leads between two knots are interpolated.
-KNOT_MINUTES = np.insert(MODEL_LEAD_MINUTES, 0, 0)
 
 
 @dataclass(frozen=True)
@@ -42,42 +41,43 @@ class RegionNowcast:
         upstream position has no coverage. Otherwise these values are estimated from the covered surroundings.
         """
         points = self._validate_points(points_yx)
-        weights = _build_lead_weights(lead_minutes)
-        # Points in one cell share its forecast, which bounds the cost of a densely populated region.
-        cells_xy, cell_indices = _deduplicate_cells(locate_cells(points[:, ::-1], self.cells_per_pixel_xy))
-        cell_knots = np.empty((3, len(cells_xy), len(weights)), dtype=np.float32)
-        for batch in _split_batches(len(cells_xy)):
-            cell_knots[:, batch, 1:] = self._forecast_cells(cells_xy[batch], len(weights) - 1).mT
-        rate, probability = (np.empty((len(points), weights.shape[1]), dtype=np.float32) for _ in range(2))
-        for batch in _split_batches(len(points)):
-            knot_rate, knot_probability, knot_unknown = cell_knots.take(cell_indices[batch], axis=1)
-            observed_rate = self._get_observed_rate(points[batch])
-            knot_rate[:, 0] = np.fmax(observed_rate, 0)
-            knot_probability[:, 0] = observed_rate >= RAIN_MM_PER_HR
-            np.matmul(knot_rate, weights, out=rate[batch])
-            probability[batch] = _interpolate_probability(knot_probability, weights)
-            if mask_unknown:
-                knot_unknown[:, 0] = 0
-                is_unknown = (knot_unknown @ weights > 0) | np.isnan(observed_rate)[:, np.newaxis]
-                rate[batch][is_unknown] = probability[batch][is_unknown] = np.nan
+        weights = build_lead_weights(lead_minutes)
+        rate, probability = (np.empty((len(points), weights.linear.shape[1]), dtype=np.float32) for _ in range(2))
+        for indices in _split_batches(points):
+            rate[indices], probability[indices] = self._forecast_batch(
+                points.take(indices, axis=0), weights, mask_unknown
+            )
         return rate, probability
 
     def extrapolate_frame(self, lead_minutes: float) -> FloatArray:
         """Return the newest frame [H, W] moved along the motion, in dBZ. NaN where the source has no coverage."""
-        weights = _build_lead_weights([lead_minutes])[1:, 0]
+        weights = build_lead_weights([lead_minutes]).linear[1:, 0]
         displacement = np.tensordot(weights, self.displacements[: len(weights)], axes=1)[..., :2]
         pixels_xy = build_positions(self.newest_dbz.shape)
         positions_xy = convert_pixels_to_positions(pixels_xy, self.cells_per_pixel_xy)
         sources_xy = pixels_xy + sample_image(displacement / self.cells_per_pixel_xy, positions_xy, MOTION_LEVEL)
         return np.asarray(cv2.remap(self.newest_dbz, sources_xy, None, cv2.INTER_NEAREST, borderValue=(np.nan,)))
 
-    def _forecast_cells(self, cells_xy: FloatArray, lead_count: int) -> FloatArray:
-        """Return [3, lead_count, N]: mm/h, probability, and 1 where the forecast is unknown."""
-        samples = sample_trajectories(
-            self.images, self.displacements[:lead_count], MODEL_LEAD_MINUTES[:lead_count], cells_xy
-        )
-        knots = np.zeros((3, lead_count, len(cells_xy)), dtype=np.float32)
-        rate, probability, unknown = knots
+    def _forecast_batch(
+        self, points_yx: FloatArray, weights: LeadWeights, mask_unknown: bool
+    ) -> tuple[FloatArray, FloatArray]:
+        positions_xy = convert_pixels_to_positions(points_yx[:, ::-1], self.cells_per_pixel_xy)
+        knot_rate, knot_probability, knot_unknown = self._forecast_knots(positions_xy, len(weights.linear)).mT
+        observed_rate = self._get_observed_rate(points_yx)
+        knot_rate[:, 0] = np.fmax(observed_rate, 0)
+        knot_probability[:, 0] = observed_rate >= RAIN_MM_PER_HR
+        rate, probability = knot_rate @ weights.linear, weights.interpolate_probability(knot_probability)
+        if mask_unknown:
+            is_unknown = (knot_unknown @ weights.linear > 0) | np.isnan(observed_rate)[:, np.newaxis]
+            rate[is_unknown] = probability[is_unknown] = np.nan
+        return rate, probability
+
+    def _forecast_knots(self, positions_xy: FloatArray, knot_count: int) -> FloatArray:
+        """Return [3, knot_count, N]: mm/h, probability, and 1 where the forecast is unknown. Knot 0 is left at 0."""
+        leads = slice(knot_count - 1)
+        samples = sample_trajectories(self.images, self.displacements[leads], MODEL_LEAD_MINUTES[leads], positions_xy)
+        knots = np.zeros((3, knot_count, len(positions_xy)), dtype=np.float32)
+        rate, probability, unknown = knots[:, 1:]
         if len(samples.features):
             logits = self.network.compute_logits(samples.features, samples.lead_indices)
             rate[samples.is_near_echo] = compute_rates(logits, samples, self.cutoffs)
@@ -123,26 +123,7 @@ def compute_point_forecasts(
     return nowcast.forecast_points(points_yx, np.arange(1, 61), mask_unknown=False)
 
 
-def _deduplicate_cells(cells_xy: FloatArray) -> tuple[FloatArray, NDArray[np.intp]]:
-    """Return the distinct cells in row order, and the index of each input among them."""
-    columns, rows = cells_xy.astype(np.int32).T
-    keys, cell_indices = np.unique(rows << 16 | columns, return_inverse=True)
-    return np.stack([keys & 0xFFFF, keys >> 16], axis=1).astype(np.float32), cell_indices
-
-
-def _interpolate_probability(knot_probability: FloatArray, weights: FloatArray) -> FloatArray:
-    """Interpolate under the arcsine transform, which follows the S-curve of a passing rain edge and keeps 0 and 1."""
-    return np.asarray(np.square(np.sin(np.arcsin(np.sqrt(knot_probability)) @ weights)))
-
-
-def _split_batches(count: int) -> list[slice]:
-    return [slice(start, start + MAX_POINT_COUNT) for start in range(0, count, MAX_POINT_COUNT)]
-
-
-def _build_lead_weights(lead_minutes: ArrayLike) -> FloatArray:
-    """Return interpolation weights [knot, lead], without the knots that follow the last one needed."""
-    leads = np.asarray(lead_minutes, dtype=np.float32)
-    if leads.ndim != 1 or not ((leads >= 0) & (leads <= MAX_LEAD_MINUTES)).all():
-        raise ValueError(f"lead_minutes must be a sequence of values from 0 to {MAX_LEAD_MINUTES}, got {leads}")
-    knot_count = np.searchsorted(KNOT_MINUTES, leads.max(initial=1)) + 1
-    return build_interpolation_weights(KNOT_MINUTES[:knot_count], leads)
+def _split_batches(points_yx: FloatArray) -> list[NDArray[np.intp]]:
+    """Return batches of point indices in row order, in which sampling the images stays within the CPU cache."""
+    indices = np.lexsort(points_yx.T[::-1].astype(np.int16))
+    return [indices[start : start + MAX_POINT_COUNT] for start in range(0, len(indices), MAX_POINT_COUNT)]

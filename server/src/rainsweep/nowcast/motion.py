@@ -34,7 +34,7 @@ class MotionField:
 def estimate_motion_field(frames: list[GridFrame]) -> MotionField:
     matched = _match_patches(frames)
     echo_images = [blur_image(frame.intensity[1], 0.3) for frame in frames]
-    refined = _refine_velocity(matched, frames, echo_images, image_level=1, level=MOTION_LEVEL, sigma_cells=1.2)
+    refined = _refine_velocity(matched, frames, echo_images, image_level=1, level=MOTION_LEVEL, sigma_cells=2)
     system_images = [
         blur_image(downsample_image(frame.intensity[1].clip(0, MAX_SYSTEM_INTENSITY), SYSTEM_LEVEL - 1), 0.8)
         for frame in frames
@@ -44,8 +44,7 @@ def estimate_motion_field(frames: list[GridFrame]) -> MotionField:
         system = _refine_velocity(
             system, frames, system_images, image_level=SYSTEM_LEVEL, level=SYSTEM_LEVEL, sigma_cells=2.5
         )
-    # The errors of the two estimates are partly independent: their mean scores better than either.
-    return MotionField(echo_velocity=(matched + refined) / 2, system_velocity=system)
+    return MotionField(echo_velocity=refined, system_velocity=system)
 
 
 def trace_displacements(motion: MotionField, lead_minutes: FloatArray) -> FloatArray:

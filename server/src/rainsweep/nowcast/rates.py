@@ -13,7 +13,7 @@ from rainsweep.nowcast.motion import MOTION_LEVEL
 from rainsweep.nowcast.network import MODEL_LEAD_MINUTES, THRESHOLDS_MM_PER_HR, Network
 from rainsweep.nowcast.reflectivity import FloatArray, convert_dbz_to_rate, convert_rate_to_dbz
 from rainsweep.nowcast.sequence import CEILING_DBZ, FLOOR_DBZ
-from rainsweep.nowcast.trajectories import MAX_POINT_COUNT, TrajectorySamples, sample_trajectories
+from rainsweep.nowcast.trajectories import TrajectorySamples, sample_trajectories
 
 THRESHOLDS_DBZ = np.array([convert_rate_to_dbz(rate) for rate in THRESHOLDS_MM_PER_HR], dtype=np.float32)
 # Probability cutoffs by lead and threshold. CSI is highest for a cutoff of about CSI / (1 + CSI).
@@ -26,6 +26,7 @@ MAX_CUTOFFS = {
 }
 MIN_MATCHED_LEAD_MINUTES = 10
 MIN_AREA_RATIO = 0.9
+AREA_SAMPLE_COUNT = 1024
 MAX_SHOWER_CONTIGUITY = 0.2
 # Slope of the reflectivity below the first threshold.
 DBZ_PER_LOGIT = 5
@@ -42,13 +43,20 @@ def compute_rates(logits: FloatArray, samples: TrajectorySamples, cutoffs: Float
     """Return mm/h [N], interpolating in dBZ to where `logits` [threshold, N] cross their cutoffs."""
     columns = _classify_rain_types(samples) * len(MODEL_LEAD_MINUTES) + samples.lead_indices
     margins = logits - cutoffs.reshape(len(logits), -1).take(columns, axis=1)
+    echo_indices = np.flatnonzero(margins[0] > (FLOOR_DBZ - THRESHOLDS_DBZ[0]) / DBZ_PER_LOGIT)
+    rates = np.zeros(len(columns), dtype=np.float32)
+    rates[echo_indices] = convert_dbz_to_rate(_interpolate_dbz(margins.take(echo_indices, axis=1)))
+    return rates
+
+
+def _interpolate_dbz(margins: FloatArray) -> FloatArray:
+    """`margins` [threshold, N] are the log-odds minus their cutoffs."""
     dbz = THRESHOLDS_DBZ[0] + DBZ_PER_LOGIT * margins[0].clip(-np.inf, 0)
     excess = margins[0].clip(0, np.inf)
     for step_dbz, margin in zip(np.diff(THRESHOLDS_DBZ), margins[1:], strict=True):
         dbz += step_dbz * excess / (excess - margin.clip(-np.inf, -1e-9))
         excess = np.minimum(excess, margin.clip(0, np.inf))
-    dbz += (CEILING_DBZ - THRESHOLDS_DBZ[-1]) * np.tanh(excess / 8)
-    return np.asarray(convert_dbz_to_rate(dbz) * (dbz > FLOOR_DBZ))
+    return np.asarray(dbz + (CEILING_DBZ - THRESHOLDS_DBZ[-1]) * np.tanh(excess / 8))
 
 
 def _classify_rain_types(samples: TrajectorySamples) -> NDArray[np.intp]:
@@ -57,14 +65,14 @@ def _classify_rain_types(samples: TrajectorySamples) -> NDArray[np.intp]:
 
 
 def _select_echo_positions(images: FeatureImages) -> FloatArray:
-    """Return MAX_POINT_COUNT positions spread evenly over the echoes and their surroundings, or none."""
+    """Return AREA_SAMPLE_COUNT positions spread evenly over the echoes and their surroundings, or none."""
     cells_xy = np.argwhere(images.context[..., ContextChannel.ECHO_DISTANCE_KM] < 8)[:, ::-1].astype(np.float32)
     if not len(cells_xy):
         return cells_xy
-    indices = np.arange(MAX_POINT_COUNT)
+    indices = np.arange(AREA_SAMPLE_COUNT)
     # A low-discrepancy offset within each cell resolves showers that are smaller than the cell.
     offsets_xy = np.outer(indices, (0.754878, 0.569840)) % 1 - 0.5
-    positions_xy = (cells_xy[indices * len(cells_xy) // MAX_POINT_COUNT] + offsets_xy) * 2**CONTEXT_LEVEL
+    positions_xy = (cells_xy[indices * len(cells_xy) // AREA_SAMPLE_COUNT] + offsets_xy) * 2**CONTEXT_LEVEL
     return np.ascontiguousarray(positions_xy, dtype=np.float32)
 
 

@@ -63,11 +63,6 @@ def convert_pixels_to_positions(pixels_xy: FloatArray, cells_per_pixel_xy: Float
     return (pixels_xy + np.float32(0.5)) * cells_per_pixel_xy - np.float32(0.5)
 
 
-def locate_cells(pixels_xy: FloatArray, cells_per_pixel_xy: FloatArray) -> FloatArray:
-    """Return the position of the cell that contains each pixel."""
-    return np.rint(convert_pixels_to_positions(pixels_xy, cells_per_pixel_xy))
-
-
 def _resample_intensity(frame_dbz: FloatArray, size: tuple[int, int]) -> FloatArray:
     intensity = frame_dbz - np.float32(FLOOR_DBZ)
     intensity.clip(0, CEILING_DBZ - FLOOR_DBZ, out=intensity)

@@ -11,7 +11,7 @@ from rainsweep.nowcast.motion import MOTION_LEVEL
 from rainsweep.nowcast.reflectivity import FloatArray
 
 # Batches of this size fit the CPU cache and, over all leads, the 32,767 positions that OpenCV samples in one row.
-MAX_POINT_COUNT = 1024
+MAX_POINT_COUNT = 2048
 # Rain is so rare farther from an echo than this radius that the network is not evaluated there.
 ECHO_RADIUS_KM = 2
 ECHO_RADIUS_KM_PER_MINUTE = 0.4

@@ -80,6 +80,15 @@ async def test_new_data_starts_a_dependent_that_already_ran_in_this_interval(run
     assert dependent.run.await_count == 2
 
 
+async def test_run_on_new_data_does_not_replace_the_scheduled_run(runtime):
+    job = build_job()
+    await run_job(runtime, job)
+
+    await run_job(runtime, job, is_scheduled=True)
+
+    assert job.run.await_count == 2
+
+
 async def test_unchanged_data_starts_no_dependent(runtime):
     source = build_job("source")
     dependent = build_job("dependent", runs_after=("source",))

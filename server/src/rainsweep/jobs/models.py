@@ -13,8 +13,8 @@ class JobRunRow(Base):
 
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     job_name: Mapped[str]
-    # floor(epoch / interval) at the start of the run.
-    interval_number: Mapped[int] = mapped_column(BigInteger)
+    # floor(epoch / interval) at the start of a scheduled run. NULL for a run that new data or a request started.
+    interval_number: Mapped[int | None] = mapped_column(BigInteger)
     started_at: Mapped[datetime]
     duration_ms: Mapped[int]
     counts: Mapped[dict[str, int]] = mapped_column(JSONB)

@@ -25,7 +25,8 @@ async def run_job(runtime: Runtime, job: Job, *, is_scheduled: bool = False) -> 
     """Return None if the run failed or was skipped.
 
     A scheduled run is skipped when another worker holds the lock or has completed this interval.
-    Any other run waits for the lock, because the run in progress may have read older data.
+    Any other run waits for the lock, because the run in progress may have read older data. It does not complete
+    the interval: the next scheduled run would be up to two intervals away.
     """
     started_at = runtime.get_time()
     start_seconds = time.perf_counter()
@@ -34,7 +35,7 @@ async def run_job(runtime: Runtime, job: Job, *, is_scheduled: bool = False) -> 
     def build_run_row(result: JobResult, error: str | None) -> JobRunRow:
         return JobRunRow(
             job_name=job.name,
-            interval_number=interval_number,
+            interval_number=interval_number if is_scheduled else None,
             started_at=started_at,
             duration_ms=round((time.perf_counter() - start_seconds) * 1000),
             counts=dict(result.counts),
@@ -64,8 +65,12 @@ async def run_job_and_dependents(
 ) -> None:
     result = await run_job(runtime, job, is_scheduled=is_scheduled)
     if result and result.has_new_data:
-        dependents = [other for other in all_jobs if job.name in other.runs_after]
-        await asyncio.gather(*(run_job_and_dependents(runtime, dependent, all_jobs) for dependent in dependents))
+        await run_dependents(runtime, job, all_jobs)
+
+
+async def run_dependents(runtime: Runtime, job: Job, all_jobs: Sequence[Job]) -> None:
+    dependents = [other for other in all_jobs if job.name in other.runs_after]
+    await asyncio.gather(*(run_job_and_dependents(runtime, dependent, all_jobs) for dependent in dependents))
 
 
 async def _acquire_lock(session: AsyncSession, job: Job, *, should_wait: bool) -> bool:
@@ -81,7 +86,7 @@ async def _acquire_lock(session: AsyncSession, job: Job, *, should_wait: bool) -
 async def _get_completed_interval(session: AsyncSession, job: Job) -> int | None:
     statement = (
         select(JobRunRow.interval_number)
-        .where(JobRunRow.job_name == job.name, JobRunRow.error.is_(None))
+        .where(JobRunRow.job_name == job.name, JobRunRow.error.is_(None), JobRunRow.interval_number.is_not(None))
         .order_by(JobRunRow.id.desc())
         .limit(1)
     )

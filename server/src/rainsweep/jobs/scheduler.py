@@ -7,7 +7,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy.exc import SQLAlchemyError
 
 from rainsweep.jobs.job import Job
-from rainsweep.jobs.runner import run_job_and_dependents
+from rainsweep.jobs.runner import run_dependents, run_job, run_job_and_dependents
 from rainsweep.runtime import Runtime
 
 
@@ -30,7 +30,9 @@ async def schedule_jobs(runtime: Runtime, jobs: Sequence[Job]) -> AsyncIterator[
             max_instances=10,
         )
     wake_tasks = [
-        _start_wake_task(runtime, job, job.wake_topic, enabled_jobs) for job in enabled_jobs if job.wake_topic
+        _start_wake_task(runtime, scheduler, job, job.wake_topic, enabled_jobs)
+        for job in enabled_jobs
+        if job.wake_topic
     ]
     scheduler.start()
     try:
@@ -43,7 +45,9 @@ async def schedule_jobs(runtime: Runtime, jobs: Sequence[Job]) -> AsyncIterator[
         await asyncio.sleep(0)
 
 
-def _start_wake_task(runtime: Runtime, job: Job, topic: str, all_jobs: Sequence[Job]) -> asyncio.Task[None]:
+def _start_wake_task(
+    runtime: Runtime, scheduler: AsyncIOScheduler, job: Job, topic: str, all_jobs: Sequence[Job]
+) -> asyncio.Task[None]:
     """Run `job` on each notification on `topic`. Those that arrive during a run cause one more run."""
     is_requested = asyncio.Event()
     runtime.notifications.subscribe_to_topic(topic, lambda payload: is_requested.set())
@@ -53,6 +57,9 @@ def _start_wake_task(runtime: Runtime, job: Job, topic: str, all_jobs: Sequence[
             is_requested.clear()
             # During a database outage the runner logs the failure and then fails to store it.
             with suppress(SQLAlchemyError):
-                await run_job_and_dependents(runtime, job, all_jobs)
+                result = await run_job(runtime, job)
+                # Awaiting a slow dependent would hold back the next notification's run.
+                if result and result.has_new_data:
+                    scheduler.add_job(run_dependents, args=(runtime, job, all_jobs), misfire_grace_time=None)
 
     return asyncio.create_task(run_on_request())

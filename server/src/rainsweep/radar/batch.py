@@ -3,7 +3,7 @@
 import asyncio
 
 import numpy as np
-from numpy.typing import ArrayLike
+from numpy.typing import ArrayLike, NDArray
 
 from rainsweep.radar.grid import Region, get_region_bounds
 from rainsweep.radar.history import is_history_usable
@@ -13,23 +13,36 @@ from rainsweep.radar.region_forecast import RegionForecast
 from rainsweep.radar.store import RadarStore
 from rainsweep.runtime import Runtime
 
+# NumPy and OpenCV release the interpreter lock. Each thread holds one region in memory.
+CONCURRENT_REGION_COUNT = 2
+
 
 async def forecast_locations(runtime: Runtime, lats: ArrayLike, lons: ArrayLike) -> PointForecasts:
     """Use stored frames only. A location without usable radar gets NaN."""
     store = runtime.get_component(RadarStore)
-    return await asyncio.to_thread(_forecast_by_region, store, lats, lons, runtime.get_time().timestamp())
-
-
-def _forecast_by_region(store: RadarStore, lats: ArrayLike, lons: ArrayLike, now_timestamp: float) -> PointForecasts:
-    """Hold one region in memory at a time."""
+    now_timestamp = runtime.get_time().timestamp()
     lats, lons = np.asarray(lats), np.asarray(lons)
     forecasts = PointForecasts.create_unknown(len(lats))
-    for region, indices in store.grid.group_by_region(lats, lons).items():
-        history = store.find_history([region])
-        if is_history_usable(history, now_timestamp) and _has_coverage(store, region, history[-1]):
-            region_forecast = RegionForecast(store, region, history)
-            forecasts.set_rows(indices, region_forecast.forecast_points(lats[indices], lons[indices], now_timestamp))
+    region_limit = asyncio.Semaphore(CONCURRENT_REGION_COUNT)
+
+    async def fill_rows(region: Region, indices: NDArray[np.intp]) -> None:
+        async with region_limit:
+            rows = await asyncio.to_thread(_forecast_region, store, region, lats[indices], lons[indices], now_timestamp)
+        if rows:
+            forecasts.set_rows(indices, rows)
+
+    indices_by_region = await asyncio.to_thread(store.grid.group_by_region, lats, lons)
+    await asyncio.gather(*(fill_rows(region, indices) for region, indices in indices_by_region.items()))
     return forecasts
+
+
+def _forecast_region(
+    store: RadarStore, region: Region, lats: ArrayLike, lons: ArrayLike, now_timestamp: float
+) -> PointForecasts | None:
+    history = store.find_history([region])
+    if not (is_history_usable(history, now_timestamp) and _has_coverage(store, region, history[-1])):
+        return None
+    return RegionForecast(store, region, history).forecast_points(lats, lons, now_timestamp)
 
 
 def _has_coverage(store: RadarStore, region: Region, timestamp: int) -> bool:

@@ -12,11 +12,16 @@ class ClockFormat(NamedTuple):
     uses_24_hour_clock: bool
 
 
+def format_time_of_day(time: datetime, clock_format: ClockFormat) -> str:
+    local_time = time.astimezone(ZoneInfo(clock_format.time_zone))
+    return f"{local_time:%H:%M}" if clock_format.uses_24_hour_clock else f"{local_time:%I:%M %p}".lstrip("0")
+
+
 def format_clock_time(time: datetime, now: datetime, clock_format: ClockFormat) -> str:
     """Adds the weekday when `time` is on another local day than `now`."""
     time_zone = ZoneInfo(clock_format.time_zone)
     local_time = time.astimezone(time_zone)
-    clock_time = f"{local_time:%H:%M}" if clock_format.uses_24_hour_clock else f"{local_time:%I:%M %p}".lstrip("0")
+    clock_time = format_time_of_day(time, clock_format)
     is_same_day = local_time.date() == now.astimezone(time_zone).date()
     return clock_time if is_same_day else f"{local_time:%A} {clock_time}"
 

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
+from rainsweep.alerts.wording import ClockFormat, format_time_of_day
 from rainsweep.forecast.local_time import find_time_zone
 from rainsweep.watch.schemas import WatchQuery
 
@@ -15,8 +16,7 @@ class LocalClock:
     uses_24_hours: bool
 
     def format_time(self, time: datetime) -> str:
-        local_time = time.astimezone(self.time_zone)
-        return f"{local_time:%H:%M}" if self.uses_24_hours else f"{local_time:%I:%M %p}".removeprefix("0")
+        return format_time_of_day(time, ClockFormat(self.time_zone.key, self.uses_24_hours))
 
     def format_day_and_time(self, time: datetime) -> str:
         """The weekday is omitted for today."""

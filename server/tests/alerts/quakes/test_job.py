@@ -16,6 +16,13 @@ async def test_alert_uses_the_units_and_time_zone_of_the_device(runtime, update_
     assert (alert.title, alert.body) == ("Magnitude 5.2 earthquake", "69 mi away at 5:55 AM. Falls City, Nebraska")
 
 
+async def test_body_omits_the_distance_in_the_feed(runtime, device):
+    await ingest_quakes(runtime, build_quake_feature(place="6 km NNE of Topeka, Kansas"))
+
+    [alert] = list_pushed_alerts(runtime)
+    assert alert.body.endswith(". Near Topeka, Kansas")
+
+
 @pytest.mark.parametrize(("magnitude", "expected_count"), [(4.99, 0), (5.0, 1)])
 async def test_minimum_magnitude_is_inclusive(runtime, device, magnitude, expected_count):
     await ingest_quakes(runtime, build_quake_feature(mag=magnitude))

@@ -1,4 +1,5 @@
 import re
+from math import nan
 
 import pytest
 
@@ -18,6 +19,10 @@ def check_rain(runtime, clock, device, monkeypatch):
         await run_job_chain(runtime, "send_alerts")
 
     return advance_and_check
+
+
+async def collect_alerts(client, device):
+    return (await client.post("/push/collections", headers=device.headers)).json()["alerts"]
 
 
 async def test_approaching_band_on_radar_alerts(runtime, device):
@@ -77,7 +82,7 @@ async def test_second_alert_waits_for_a_dry_spell_after_the_cooldown(runtime, ch
 
 async def test_cooldown_counts_from_the_successful_send(runtime, check_rain):
     await check_rain(outcome="refused")
-    await check_rain(after_minutes=10)
+    await check_rain(after_minutes=10, minutes=(15, 30))
     await check_rain(after_minutes=85)
 
     assert list_pushed_titles(runtime) == ["Moderate rain in 15 min"]
@@ -99,3 +104,38 @@ async def test_acknowledgement_after_the_expiry_starts_the_cooldown(client, runt
     await check_rain(after_minutes=5)
 
     assert list_pushed_alerts(runtime) == [alert]
+
+
+async def test_undelivered_alert_follows_the_newest_forecast_under_its_id(client, device, check_rain):
+    await check_rain(outcome="accepted")
+    [original] = await collect_alerts(client, device)
+
+    await check_rain(after_minutes=10, outcome="accepted", minutes=(8, 30), mm_per_hr=9)
+
+    expected = {"title": "Heavy rain in 8 min", "body": "Lasting 23 min, from 11:18 AM."}
+    assert await collect_alerts(client, device) == [original | expected]
+
+
+async def test_undelivered_alert_is_withdrawn_when_its_rain_dissipates(client, device, check_rain):
+    await check_rain(outcome="accepted")
+
+    await check_rain(after_minutes=10, probability=0)
+
+    assert await collect_alerts(client, device) == []
+
+
+async def test_withdrawn_alert_does_not_block_the_next_one(runtime, check_rain):
+    await check_rain(outcome="refused")
+    await check_rain(after_minutes=5, probability=0)
+
+    await check_rain(after_minutes=5, minutes=(12, 20))
+
+    assert list_pushed_titles(runtime) == ["Moderate rain in 12 min"]
+
+
+async def test_undelivered_alert_stays_while_the_forecast_is_unavailable(client, device, check_rain):
+    await check_rain(outcome="accepted")
+
+    await check_rain(after_minutes=10, mm_per_hr=nan)
+
+    assert [alert["title"] for alert in await collect_alerts(client, device)] == ["Moderate rain in 15 min"]

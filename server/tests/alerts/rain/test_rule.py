@@ -120,7 +120,7 @@ def test_any_two_alerts_have_the_cooldown_and_a_dry_spell_between_them(frame_rat
     for index in range(3, len(frame_rates)):
         now = NOW + timedelta(minutes=10 * index)
         forecasts = build_forecasts(now, observed_mm_per_hr=frame_rates[index - 3 : index + 1])
-        drafts, suppressions = match_rain([RECIPIENT], forecasts, suppressions, now)
+        drafts, suppressions, _ = match_rain([RECIPIENT], forecasts, suppressions, now)
         for draft in drafts:
             suppressions[RECIPIENT.device_id] = RainSuppression(draft.expires_at, now, now)
             alert_indices.append(index)

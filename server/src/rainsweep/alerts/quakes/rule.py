@@ -1,5 +1,6 @@
 """Decides which devices to alert to which earthquakes."""
 
+import re
 from collections.abc import Sequence, Set
 from datetime import datetime, timedelta
 from typing import NamedTuple
@@ -15,6 +16,8 @@ from rainsweep.units import SpeedUnit, format_distance
 
 MAX_QUAKE_AGE = timedelta(hours=1)
 ALERT_LIFETIME = timedelta(hours=3)
+# The start of "6 km N of Ponca City", which would be a second distance, and in km for a user of miles.
+PLACE_OFFSET_PATTERN = re.compile(r"^\d+ ?km [NSEW]{1,3} of ")
 
 
 class QuakeRecipient(NamedTuple):
@@ -54,12 +57,13 @@ def match_quakes(
 
 def _build_draft(quake: QuakeRecord, recipient: QuakeRecipient, distance_km: float, now: datetime) -> AlertDraft:
     clock_time = format_clock_time(quake.time, now, ClockFormat(recipient.time_zone, recipient.uses_24_hour_clock))
+    place = PLACE_OFFSET_PATTERN.sub("Near ", quake.place)
     return AlertDraft(
         device_ids=[recipient.device_id],
         kind="quake",
         source_id=quake.id,
         title=f"Magnitude {quake.mag:.1f} earthquake",
-        body=f"{format_distance(distance_km, recipient.speed_unit)} away at {clock_time}. {quake.place}".rstrip(),
+        body=f"{format_distance(distance_km, recipient.speed_unit)} away at {clock_time}. {place}".rstrip(),
         lat=quake.lat,
         lon=quake.lon,
         starts_at=quake.time,

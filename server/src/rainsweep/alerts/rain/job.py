@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.alerts.events import AlertDraft, expire_events, insert_events
 from rainsweep.alerts.models import AlertEventRow, AlertPrefsRow, RainSuppressionRow
+from rainsweep.alerts.rain.revisions import revise_pending_events
 from rainsweep.alerts.rain.rule import RainRecipient, match_rain
 from rainsweep.alerts.rain.suppression import RainSuppression
 from rainsweep.alerts.recipients import ALERT_LAT, ALERT_LON, apply_default, build_rain_condition, select_recipients
@@ -35,6 +36,7 @@ async def match_rain_alerts(runtime: Runtime, session: AsyncSession) -> JobResul
     alert_count = await insert_events(session, decision.drafts, now)
     await _store_suppression_changes(session, suppressions, decision.suppression_by_device_id)
     await _start_suppressions(session, decision.drafts)
+    await revise_pending_events(session, decision.revision_by_device_id, now)
     return JobResult({"device_count": len(recipients), "alert_count": alert_count}, has_new_data=alert_count > 0)
 
 

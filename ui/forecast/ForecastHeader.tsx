@@ -24,7 +24,7 @@ interface ForecastHeaderProps {
 }
 
 export function ForecastHeader({ location, current, isLoading, onChooseLocation }: ForecastHeaderProps): ReactNode {
-  const { colors, isLargeText } = useTheme();
+  const { colors } = useTheme();
   const locale = useLocale();
   const { name } = useLocationName(location);
   const details =
@@ -38,7 +38,7 @@ export function ForecastHeader({ location, current, isLoading, onChooseLocation 
 
   return (
     <View style={styles.header}>
-      <View style={!isLargeText && styles.row}>
+      <View style={styles.row}>
         <Touchable accessibilityHint="Changes the location" onPress={onChooseLocation} style={styles.shrinking}>
           <View style={styles.group}>
             <AppText variant="title" numberOfLines={2} style={styles.shrinking}>
@@ -73,7 +73,8 @@ export function ForecastHeader({ location, current, isLoading, onChooseLocation 
 
 const styles = StyleSheet.create({
   header: { gap: 3, paddingHorizontal: 2 },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  // The reading wraps below a name that needs the width.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
   group: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinking: { flexShrink: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },

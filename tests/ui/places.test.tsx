@@ -25,6 +25,13 @@ async function renderPlaces(
   return renderApp({ path: '/places', services });
 }
 
+async function deleteAlertPlace() {
+  const services = await renderPlaces({ places: [HOME], useSavedPlaceId: HOME.id });
+  await pressControl('button', 'Delete Home');
+  await pressControl('button', 'Delete place');
+  return services;
+}
+
 async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(SECOND_MS);
@@ -61,13 +68,15 @@ it('uploads the chosen alert location', async () => {
   expect(getLastUpload(services)?.body).toMatchObject({ useSavedPlaceId: HOME.id });
 });
 
-it('falls back to the current location, and says so, when the alert location is deleted', async () => {
-  const services = await renderPlaces({ places: [HOME], useSavedPlaceId: HOME.id });
+it('falls back to the current location when the alert location is deleted', async () => {
+  const services = await deleteAlertPlace();
 
-  await pressControl('button', 'Delete Home');
-  await pressControl('button', 'Delete place');
+  expect(getLastUpload(services)?.body).toEqual(NO_SAVED_PLACES);
+});
 
-  expect(getLastUpload(services)?.body).toEqual({ places: [], useSavedPlaceId: null });
+it('tells the user about the fallback to the current location', async () => {
+  await deleteAlertPlace();
+
   expect(screen.getByText('Alerts now follow your current location.')).toBeOnTheScreen();
 });
 
@@ -91,8 +100,8 @@ it('promises no fallback for a deleted alert location while location is off', as
   expect(screen.getByText(/need to choose another place/)).toBeOnTheScreen();
 });
 
-it('requests the permission when the current location is chosen for alerts', async () => {
-  const { location } = await renderPlaces({ places: [HOME], useSavedPlaceId: HOME.id }, 'requestable');
+it('offers the location permission before any place is saved', async () => {
+  const { location } = await renderPlaces(NO_SAVED_PLACES, 'requestable');
 
   await pressControl('radio', /^Current location/);
 

@@ -14,6 +14,7 @@ export function AlertLocationSection(): ReactNode {
   const { places, setAlertPlaceId } = usePlaces();
   const alertPlace = useAlertPlace();
   const { status } = useDeviceLocation();
+  if (places.length === 0 && status !== 'denied') return null;
   return (
     <Section title="Alert location" footnote="Rain, warning and earthquake alerts are for this location.">
       {!alertPlace && status === 'denied' && (

@@ -19,7 +19,7 @@ import { LocationSearchResults } from './LocationSearchResults';
 import { SavedPlaceRow } from './SavedPlaceRow';
 import { useSavePlace } from './useSavePlace';
 
-function SavedPlaceSections(): ReactNode {
+function SavedPlaceList(): ReactNode {
   const { places } = usePlaces();
   if (places.length === 0) {
     return (
@@ -31,16 +31,13 @@ function SavedPlaceSections(): ReactNode {
     );
   }
   return (
-    <>
-      <Section title={`Saved · ${places.length} of ${MAX_PLACE_COUNT}`}>
-        <ListCard>
-          {places.map((place) => (
-            <SavedPlaceRow key={place.id} place={place} />
-          ))}
-        </ListCard>
-      </Section>
-      <AlertLocationSection />
-    </>
+    <Section title={`Saved · ${places.length} of ${MAX_PLACE_COUNT}`}>
+      <ListCard>
+        {places.map((place) => (
+          <SavedPlaceRow key={place.id} place={place} />
+        ))}
+      </ListCard>
+    </Section>
   );
 }
 
@@ -68,7 +65,8 @@ export function PlacesScreen(): ReactNode {
         </ListCard>
       ) : (
         <>
-          <SavedPlaceSections />
+          <SavedPlaceList />
+          <AlertLocationSection />
           {hasUploadFailed && (
             <Notice
               tone="caution"

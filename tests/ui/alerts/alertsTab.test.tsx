@@ -66,12 +66,19 @@ it('lowers the badge when an alert is read offline', async () => {
   expect(screen.getByRole('tab', { name: 'Alerts, 1 unread' })).toBeOnTheScreen();
 });
 
-it('marks all alerts as read', async () => {
-  const { http } = await renderAlerts('/alerts');
+it('removes the badge when all alerts are marked as read', async () => {
+  await renderAlerts('/alerts');
 
   await pressControl('button', 'Mark all as read');
 
   expect(screen.queryByRole('tab', { name: /unread/ })).toBeNull();
+});
+
+it('marks all alerts as read with one request', async () => {
+  const { http } = await renderAlerts('/alerts');
+
+  await pressControl('button', 'Mark all as read');
+
   expect(http.listRequests(`PUT /alerts/${RAIN_ALERT.id}/read`).map(({ url }) => url.search)).toEqual([
     '?includesOlder=true',
   ]);

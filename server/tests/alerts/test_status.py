@@ -34,7 +34,7 @@ async def test_chosen_place_is_the_location(client, device, choose_place):
 
 @pytest.mark.parametrize(("weather", "expected"), [(DRY, True), (NO_COVERAGE, False)])
 async def test_status_reports_radar_coverage(client, runtime, device, weather, expected):
-    store_radar_frames(runtime, 39.05, -95.68, weather)
+    await store_radar_frames(runtime, 39.05, -95.68, weather)
 
     assert (await get_status(client, device))["hasRadar"] is expected
 

@@ -32,7 +32,7 @@ async def compute_condition(runtime):
     [(DRY, "cloudy"), (build_uniform_weather(48), "heavy_rain"), (NO_COVERAGE, MODEL_CONDITION)],
 )
 async def test_radar_overrides_the_model_where_it_has_coverage(runtime, weather, expected):
-    store_radar_frames(runtime, *TOPEKA, weather)
+    await store_radar_frames(runtime, *TOPEKA, weather)
 
     assert await compute_condition(runtime) == expected
 
@@ -42,14 +42,14 @@ async def test_model_decides_without_radar(runtime):
 
 
 async def test_model_decides_when_radar_is_stale(runtime, clock):
-    store_radar_frames(runtime, *TOPEKA, DRY)
+    await store_radar_frames(runtime, *TOPEKA, DRY)
     clock.advance_time(minutes=31)
 
     assert await compute_condition(runtime) == MODEL_CONDITION
 
 
 async def test_model_decides_when_radar_analysis_is_blocked(runtime):
-    store_radar_frames(runtime, *TOPEKA, DRY)
+    await store_radar_frames(runtime, *TOPEKA, DRY)
     runtime.get_component(RadarService).computation_limit = asyncio.Semaphore(0)
     runtime.settings.forecast.radar_timeout_seconds = 0.05
 
@@ -57,7 +57,7 @@ async def test_model_decides_when_radar_analysis_is_blocked(runtime):
 
 
 async def test_radar_analysis_that_timed_out_completes_for_later_requests(runtime):
-    store_radar_frames(runtime, *TOPEKA, DRY)
+    await store_radar_frames(runtime, *TOPEKA, DRY)
     service = runtime.get_component(RadarService)
     service.computation_limit = asyncio.Semaphore(0)
     request = asyncio.create_task(compute_condition(runtime))

@@ -6,8 +6,8 @@ from tests.support.radar import NO_COVERAGE, PARIS, TOPEKA, build_rain_band, req
 
 
 async def test_rows_follow_the_order_of_the_locations(runtime):
-    store_radar_frames(runtime, *TOPEKA, build_rain_band(-20, 40))
-    store_radar_frames(runtime, *PARIS)
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band(-20, 40))
+    await store_radar_frames(runtime, *PARIS)
 
     forecasts = await forecast_locations(runtime, *zip(TOPEKA, PARIS, (0, 0), TOPEKA, strict=True))
 
@@ -15,7 +15,7 @@ async def test_rows_follow_the_order_of_the_locations(runtime):
 
 
 async def test_batch_agrees_with_the_api(runtime, client, clock):
-    store_radar_frames(runtime, *TOPEKA, build_rain_band())
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band())
     clock.advance_time(seconds=150)
 
     forecasts = await forecast_locations(runtime, [TOPEKA[0], 39.5], [TOPEKA[1], -96])
@@ -25,7 +25,7 @@ async def test_batch_agrees_with_the_api(runtime, client, clock):
 
 
 async def test_observations_of_absent_frames_are_unknown(runtime, clock):
-    store_radar_frames(runtime, *TOPEKA, build_rain_band(-5, 40), frame_minutes=(-30, -10, 0))
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band(-5, 40), frame_minutes=(-30, -10, 0))
 
     forecasts = await forecast_locations(runtime, [TOPEKA[0]], [TOPEKA[1]])
 
@@ -34,7 +34,7 @@ async def test_observations_of_absent_frames_are_unknown(runtime, clock):
 
 
 async def test_stale_radar_is_unknown(runtime, clock):
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
     clock.advance_time(minutes=30)
 
     forecasts = await forecast_locations(runtime, [TOPEKA[0]], [TOPEKA[1]])
@@ -43,7 +43,7 @@ async def test_stale_radar_is_unknown(runtime, clock):
 
 
 async def test_region_without_coverage_is_skipped(runtime):
-    store_radar_frames(runtime, *TOPEKA, NO_COVERAGE)
+    await store_radar_frames(runtime, *TOPEKA, NO_COVERAGE)
 
     forecasts = await forecast_locations(runtime, [TOPEKA[0]], [TOPEKA[1]])
 

@@ -33,7 +33,7 @@ def find_echo_center(rgba, coordinates):
 
 
 async def test_frames_continue_the_newest_frame_every_5_minutes(client, runtime, clock):
-    store_radar_frames(runtime, *TOPEKA, wide=True)
+    await store_radar_frames(runtime, *TOPEKA, wide=True)
     expected_times = [clock.time + timedelta(minutes=minutes) for minutes in range(5, 61, 5)]
     clock.advance_time(minutes=3)
 
@@ -42,7 +42,7 @@ async def test_frames_continue_the_newest_frame_every_5_minutes(client, runtime,
 
 @pytest.mark.parametrize("location", [TOPEKA, (-17.0, 179.99), (-17.0, -179.99)])
 async def test_band_is_drawn_over_the_location_when_it_is_due(client, runtime, location):
-    store_radar_frames(runtime, *location, build_rain_band(arrival_minutes=15, duration_minutes=30), wide=True)
+    await store_radar_frames(runtime, *location, build_rain_band(arrival_minutes=15, duration_minutes=30), wide=True)
     frame_after_30_minutes = (await fetch_frames(client, *location))[5]
 
     rgba = await fetch_rgba(client, frame_after_30_minutes)
@@ -51,7 +51,7 @@ async def test_band_is_drawn_over_the_location_when_it_is_due(client, runtime, l
 
 
 async def test_image_fills_a_phone_screen_around_the_location(client, runtime):
-    store_radar_frames(runtime, *TOPEKA, wide=True)
+    await store_radar_frames(runtime, *TOPEKA, wide=True)
 
     (west, north), _, (east, south), _ = (await fetch_frames(client))[0]["coordinates"]
 
@@ -60,13 +60,13 @@ async def test_image_fills_a_phone_screen_around_the_location(client, runtime):
 
 
 async def test_nearby_locations_share_their_images(client, runtime):
-    store_radar_frames(runtime, *TOPEKA, wide=True)
+    await store_radar_frames(runtime, *TOPEKA, wide=True)
 
     assert await fetch_frames(client, 39.0, -95.5) == await fetch_frames(client, *TOPEKA)
 
 
 async def test_snow_is_drawn_in_the_snow_colors(client, runtime):
-    store_radar_frames(runtime, *TOPEKA, build_rain_band(), is_snow=True, wide=True)
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band(), is_snow=True, wide=True)
 
     rgba = await fetch_rgba(client, (await fetch_frames(client))[0])
 
@@ -75,19 +75,19 @@ async def test_snow_is_drawn_in_the_snow_colors(client, runtime):
 
 
 async def test_area_that_is_only_partly_downloaded_is_pending(client, runtime):
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
 
     assert (await request_future_radar(client)).json()["code"] == "radar_pending"
 
 
 async def test_location_without_coverage_is_an_error(client, runtime):
-    store_radar_frames(runtime, *TOPEKA, NO_COVERAGE)
+    await store_radar_frames(runtime, *TOPEKA, NO_COVERAGE)
 
     assert (await request_future_radar(client)).json()["code"] == "no_radar_coverage"
 
 
 async def test_stale_radar_is_not_extrapolated(client, runtime, clock):
-    store_radar_frames(runtime, *TOPEKA, wide=True)
+    await store_radar_frames(runtime, *TOPEKA, wide=True)
     clock.advance_time(minutes=30)
 
     assert (await request_future_radar(client)).json()["code"] == "radar_stale"
@@ -99,14 +99,14 @@ async def test_image_that_was_never_listed_is_refused(client, path, expected):
 
 
 async def test_image_beyond_the_pole_is_refused(client, runtime, clock):
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
 
     assert (await client.get(f"/radar/future/{clock.time.timestamp():.0f}/0/512/5.png")).status_code == 404
 
 
 async def test_rendering_has_a_global_limit(client, runtime, monkeypatch):
     monkeypatch.setattr("rainsweep.radar.future.RENDER_LIMIT", RateLimitItemPerMinute(6))
-    store_radar_frames(runtime, *TOPEKA, wide=True)
+    await store_radar_frames(runtime, *TOPEKA, wide=True)
 
     status_codes = [(await client.get(frame["path"])).status_code for frame in await fetch_frames(client)]
 

@@ -16,7 +16,7 @@ from tests.support.radar import (
 
 
 async def test_forecast_has_minutes_1_to_60_from_now(client, runtime, clock):
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
     clock.advance_time(minutes=7)
 
     minutes = (await request_forecast(client)).json()["minutes"]
@@ -26,7 +26,7 @@ async def test_forecast_has_minutes_1_to_60_from_now(client, runtime, clock):
 
 
 async def test_approaching_band_gives_its_onset_intensity_and_duration(client, runtime):
-    store_radar_frames(runtime, *TOPEKA, build_rain_band(arrival_minutes=15, duration_minutes=25, dbz=34))
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band(arrival_minutes=15, duration_minutes=25, dbz=34))
 
     summary = await fetch_summary(client)
 
@@ -36,7 +36,7 @@ async def test_approaching_band_gives_its_onset_intensity_and_duration(client, r
 
 
 async def test_onset_counts_down_as_the_frame_ages(client, runtime, clock):
-    store_radar_frames(runtime, *TOPEKA, build_rain_band(duration_minutes=30))
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band(duration_minutes=30))
     first_summary = await fetch_summary(client)
 
     clock.advance_time(minutes=8)
@@ -46,7 +46,7 @@ async def test_onset_counts_down_as_the_frame_ages(client, runtime, clock):
 
 @pytest.mark.parametrize("frame_minutes", [(-40, -30, -10, 0), (-40, -30, -20, 0), (-26, -20, -6, 0), (-10, 0)])
 async def test_missing_and_uneven_frames_give_the_same_onset(client, runtime, frame_minutes):
-    store_radar_frames(runtime, *TOPEKA, build_rain_band(20, 40), frame_minutes=frame_minutes)
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band(20, 40), frame_minutes=frame_minutes)
 
     assert (await fetch_summary(client))["startsInMin"] == pytest.approx(20, abs=4)
 
@@ -57,23 +57,23 @@ async def test_missing_and_uneven_frames_give_the_same_onset(client, runtime, fr
     ids=["tile corner", "west edge of region", "east edge of region", "past 180", "on 180", "arctic"],
 )
 async def test_onset_does_not_depend_on_the_position_in_the_grid(client, runtime, location):
-    store_radar_frames(runtime, *location, build_rain_band(20, 40))
+    await store_radar_frames(runtime, *location, build_rain_band(20, 40))
 
     assert (await fetch_summary(client, *location))["startsInMin"] == pytest.approx(20, abs=4)
 
 
 async def test_new_frame_replaces_the_cached_nowcast(client, runtime, clock):
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
     await fetch_summary(client)
 
     clock.advance_time(minutes=10)
-    store_radar_frames(runtime, *TOPEKA, build_rain_band(-20, 40), frame_minutes=[0])
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band(-20, 40), frame_minutes=[0])
 
     assert (await fetch_summary(client))["status"] == "raining"
 
 
 async def test_approaching_snow_is_called_snow(client, runtime):
-    store_radar_frames(runtime, *TOPEKA, build_rain_band(20, 40), is_snow=True)
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band(20, 40), is_snow=True)
 
     assert (await fetch_summary(client))["label"].startswith("Snow in ")
 
@@ -85,7 +85,7 @@ async def test_stationary_clutter_upwind_is_not_approaching_rain(client, runtime
         is_clutter = np.hypot(east_km + 14, north_km) < 9
         return np.where(is_clutter, 28, compute_departing_band(east_km, north_km, minutes))
 
-    store_radar_frames(runtime, *TOPEKA, compute_dbz)
+    await store_radar_frames(runtime, *TOPEKA, compute_dbz)
 
     assert (await fetch_summary(client))["status"] == "dry"
 
@@ -96,7 +96,7 @@ async def test_minutes_from_beyond_coverage_are_null(client, runtime):
     def compute_dbz(east_km, north_km, minutes):
         return np.where(east_km < -25, np.nan, compute_band(east_km, north_km, minutes))
 
-    store_radar_frames(runtime, *TOPEKA, compute_dbz)
+    await store_radar_frames(runtime, *TOPEKA, compute_dbz)
 
     last_minute = (await request_forecast(client)).json()["minutes"][-1]
     assert (last_minute["mmPerHr"], last_minute["probability"]) == (None, None)
@@ -104,7 +104,7 @@ async def test_minutes_from_beyond_coverage_are_null(client, runtime):
 
 @pytest.mark.parametrize("location", [TOPEKA, (90, 0), (-90, 180)])
 async def test_location_without_coverage_is_an_error(client, runtime, location):
-    store_radar_frames(runtime, *location, NO_COVERAGE)
+    await store_radar_frames(runtime, *location, NO_COVERAGE)
 
     assert await fetch_error(client, *location) == (404, "no_radar_coverage")
 
@@ -115,20 +115,20 @@ async def test_location_without_coverage_is_an_error(client, runtime, location):
     ids=["smallest", "largest"],
 )
 async def test_extreme_pixel_sizes_give_a_forecast(client, runtime, location):
-    store_radar_frames(runtime, *location, build_rain_band(-15, 30))
+    await store_radar_frames(runtime, *location, build_rain_band(-15, 30))
 
     assert (await fetch_summary(client, *location))["status"] == "raining"
 
 
 async def test_frame_just_under_30_minutes_old_gives_a_forecast(client, runtime, clock):
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
     clock.advance_time(minutes=29, seconds=59)
 
     assert (await fetch_summary(client))["status"] == "dry"
 
 
 async def test_frame_30_minutes_old_is_stale(client, runtime, clock):
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
     clock.advance_time(minutes=30)
 
     assert await fetch_error(client) == (503, "radar_stale")
@@ -136,7 +136,7 @@ async def test_frame_30_minutes_old_is_stale(client, runtime, clock):
 
 @pytest.mark.parametrize("frame_minutes", [(), (0,), (-50, 0)])
 async def test_fewer_than_two_recent_frames_are_pending(client, runtime, frame_minutes):
-    store_radar_frames(runtime, *TOPEKA, frame_minutes=frame_minutes)
+    await store_radar_frames(runtime, *TOPEKA, frame_minutes=frame_minutes)
 
     assert await fetch_error(client) == (503, "radar_pending")
 
@@ -147,13 +147,13 @@ async def test_invalid_location_is_refused(client, location):
 
 
 async def test_current_precipitation_has_the_rate_overhead(runtime):
-    store_radar_frames(runtime, *TOPEKA, build_rain_band(-20, 40, dbz=33))
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band(-20, 40, dbz=33))
 
     assert (await find_current_precipitation(runtime, *TOPEKA)).mm_per_hr == pytest.approx(4.2, rel=0.3)
 
 
 async def test_current_precipitation_is_zero_before_the_onset(runtime):
-    store_radar_frames(runtime, *TOPEKA, build_rain_band())
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band())
 
     assert (await find_current_precipitation(runtime, *TOPEKA)).mm_per_hr == 0
 

@@ -42,7 +42,7 @@ def draw_weather_tile(grid, tile, lat, lon, compute_dbz, minutes, is_snow=False)
     return convert_dbz_to_codes(np.broadcast_to(dbz, (grid.tile_size, grid.tile_size)), is_snow)
 
 
-def store_radar_frames(
+async def store_radar_frames(
     runtime, lat, lon, compute_dbz=DRY, *, frame_minutes=(-30, -20, -10, 0), is_snow=False, wide=False
 ):
     """Store frames as ingestion would, for the location's region or, if `wide`, for its future radar image."""
@@ -53,7 +53,7 @@ def store_radar_frames(
         timestamp = int(runtime.get_time().timestamp() + minutes * 60)
         for tile in grid.list_tiles(regions):
             codes = draw_weather_tile(grid, tile, lat, lon, compute_dbz, minutes, is_snow)
-            store.frames.write_tile(timestamp, tile, codes)
+            await store.frames.write_tile(timestamp, tile, codes)
 
 
 async def request_forecast(client, lat=TOPEKA[0], lon=TOPEKA[1]):

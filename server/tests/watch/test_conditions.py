@@ -51,7 +51,7 @@ async def test_unknown_unit_is_rejected(client):
 
 @pytest.mark.parametrize(("hour_cycle", "time_template"), [("h12", "6:{} AM"), ("h23", "06:{}")])
 async def test_rain_onset_is_also_a_local_clock_time(client, runtime, hour_cycle, time_template):
-    store_radar_frames(runtime, *TOPEKA, build_rain_band(arrival_minutes=25))
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band(arrival_minutes=25))
 
     rain = (await fetch_conditions(client, hourCycle=hour_cycle))["rain"]
 
@@ -61,7 +61,7 @@ async def test_rain_onset_is_also_a_local_clock_time(client, runtime, hour_cycle
 
 
 async def test_end_of_snow_is_also_a_local_clock_time(client, runtime):
-    store_radar_frames(runtime, *TOPEKA, build_rain_band(arrival_minutes=-10, duration_minutes=25), is_snow=True)
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band(arrival_minutes=-10, duration_minutes=25), is_snow=True)
 
     rain = (await fetch_conditions(client))["rain"]
 
@@ -70,19 +70,19 @@ async def test_end_of_snow_is_also_a_local_clock_time(client, runtime):
 
 
 async def test_dry_hour_says_when_the_forecast_ends(client, runtime):
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
 
     assert (await fetch_conditions(client))["rain"]["clockLabel"] == "Dry through 7:00 AM"
 
 
 async def test_missing_coverage_does_not_read_as_dry(client, runtime):
-    store_radar_frames(runtime, *TOPEKA, NO_COVERAGE)
+    await store_radar_frames(runtime, *TOPEKA, NO_COVERAGE)
 
     assert (await fetch_conditions(client))["rain"]["label"] == "No radar coverage"
 
 
 async def test_stale_radar_does_not_read_as_dry(client, runtime, clock):
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
     clock.advance_time(minutes=45)
 
     assert (await fetch_conditions(client))["rain"]["label"] == "Radar unavailable"

@@ -56,7 +56,7 @@ def generate_scattered_storms(east_km, north_km, minutes):
 
 @pytest.mark.parametrize(("width", "height"), [(198, 242), (454, 454), (96, 512), (512, 96), (96, 96)])
 async def test_tile_has_the_requested_size(client, runtime, width, height):
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
 
     assert (await fetch_pixels(client, width=width, height=height)).shape == (height, width, 3)
 
@@ -75,7 +75,7 @@ async def test_invalid_parameter_is_rejected_by_name(client, params):
 
 @pytest.mark.parametrize(("location", "east_km"), [((35, -50), 40), ((30, 179.9), 40), ((30, -180), -40)])
 async def test_storm_is_drawn_at_its_offset_from_the_location(client, runtime, location, east_km):
-    store_radar_frames(runtime, *location, build_storm(east_km, 30))
+    await store_radar_frames(runtime, *location, build_storm(east_km, 30))
 
     rows, columns = np.nonzero(find_color(await fetch_pixels(client, location), get_radar_color(50)))
 
@@ -84,19 +84,19 @@ async def test_storm_is_drawn_at_its_offset_from_the_location(client, runtime, l
 
 
 async def test_snow_has_its_own_colors(client, runtime):
-    store_radar_frames(runtime, *TOPEKA, build_uniform_weather(22), is_snow=True)
+    await store_radar_frames(runtime, *TOPEKA, build_uniform_weather(22), is_snow=True)
 
     assert find_color(await fetch_pixels(client), get_radar_color(20, is_snow=True)).mean() > 0.8
 
 
 async def test_location_dot_is_drawn_above_the_radar(client, runtime):
-    store_radar_frames(runtime, *TOPEKA, build_uniform_weather(52))
+    await store_radar_frames(runtime, *TOPEKA, build_uniform_weather(52))
 
     assert find_color(get_pixel(await fetch_pixels(client), east_km=0), colors.LOCATION)
 
 
 async def test_coast_separates_land_from_water(client, runtime):
-    store_radar_frames(runtime, *MIAMI)
+    await store_radar_frames(runtime, *MIAMI)
 
     pixels = await fetch_pixels(client, MIAMI)
 
@@ -106,14 +106,14 @@ async def test_coast_separates_land_from_water(client, runtime):
 
 async def test_base_map_tile_edges_are_not_drawn_as_coast(client, runtime):
     tile_corner = (0, -135)
-    store_radar_frames(runtime, *tile_corner)
+    await store_radar_frames(runtime, *tile_corner)
 
     assert find_color((await fetch_pixels(client, tile_corner))[:180], colors.WATER).all()
 
 
 async def test_base_map_continues_across_the_antimeridian(client, runtime):
     chukotka_coast = (68.9, 180)
-    store_radar_frames(runtime, *chukotka_coast)
+    await store_radar_frames(runtime, *chukotka_coast)
 
     eastern_pixels = await fetch_pixels(client, (68.9, 179.999999))
     western_pixels = await fetch_pixels(client, (68.9, -180))
@@ -124,14 +124,14 @@ async def test_base_map_continues_across_the_antimeridian(client, runtime):
 
 @pytest.mark.parametrize("lat", [-90, 78, 90])
 async def test_polar_location_has_a_tile(client, runtime, lat):
-    store_radar_frames(runtime, lat, 15, NO_COVERAGE)
+    await store_radar_frames(runtime, lat, 15, NO_COVERAGE)
 
     assert (await request_tile(client, (lat, 15), width=512, height=96)).status_code == 200
 
 
 async def test_only_the_area_without_coverage_is_hatched(client, runtime):
     location = (35, -50)
-    store_radar_frames(runtime, *location, lambda east_km, *_: np.where(east_km > 30, np.nan, NO_ECHO_DBZ))
+    await store_radar_frames(runtime, *location, lambda east_km, *_: np.where(east_km > 30, np.nan, NO_ECHO_DBZ))
 
     is_hatched = find_color((await fetch_pixels(client, location))[:150], colors.COAST)
 
@@ -140,7 +140,7 @@ async def test_only_the_area_without_coverage_is_hatched(client, runtime):
 
 
 async def test_cached_tile_gains_a_caution_when_its_frame_is_delayed(client, runtime, clock):
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
     assert not find_color(await fetch_pixels(client), colors.CAUTION).any()
 
     clock.advance_time(minutes=45)
@@ -149,17 +149,17 @@ async def test_cached_tile_gains_a_caution_when_its_frame_is_delayed(client, run
 
 
 async def test_new_frame_replaces_the_cached_tile(client, runtime, clock):
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
     await fetch_pixels(client)
 
     clock.advance_time(minutes=10)
-    store_radar_frames(runtime, *TOPEKA, build_uniform_weather(52), frame_minutes=[0])
+    await store_radar_frames(runtime, *TOPEKA, build_uniform_weather(52), frame_minutes=[0])
 
     assert find_color(await fetch_pixels(client), get_radar_color(50)).mean() > 0.8
 
 
 async def test_provider_outage_without_a_frame_hatches_the_whole_tile(client, runtime, clock):
-    store_radar_frames(runtime, *MIAMI)
+    await store_radar_frames(runtime, *MIAMI)
     clock.advance_time(minutes=45)
 
     assert find_color(await fetch_pixels(client, TOPEKA), colors.COAST).mean() > 0.1
@@ -172,7 +172,7 @@ async def test_pending_download_asks_the_watch_to_retry(client):
 
 
 async def test_unchanged_tile_is_not_sent_again(client, runtime):
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
     etag = (await request_tile(client)).headers["etag"]
 
     assert (await request_tile(client, headers={"If-None-Match": etag})).status_code == 304
@@ -182,7 +182,7 @@ async def test_renders_beyond_the_cap_are_refused(client, runtime, monkeypatch):
     monkeypatch.setattr(radar_tiles, "MAX_PENDING_RENDERS", 1)
     # No render can start, so the first request stays pending.
     monkeypatch.setattr(radar_tiles, "MAX_CONCURRENT_RENDERS", 0)
-    store_radar_frames(runtime, *TOPEKA)
+    await store_radar_frames(runtime, *TOPEKA)
     requests = [asyncio.create_task(request_tile(client, width=width)) for width in (200, 201)]
 
     [finished_request], [pending_request] = await asyncio.wait(requests, return_when=asyncio.FIRST_COMPLETED)
@@ -193,7 +193,7 @@ async def test_renders_beyond_the_cap_are_refused(client, runtime, monkeypatch):
 
 @pytest.mark.parametrize("size", [198, 300, 454, 512])
 async def test_tile_is_under_40_kb_in_the_most_detailed_weather(client, runtime, size):
-    store_radar_frames(runtime, *FINNISH_LAKES, generate_scattered_storms)
+    await store_radar_frames(runtime, *FINNISH_LAKES, generate_scattered_storms)
 
     response = await request_tile(client, FINNISH_LAKES, width=size, height=size, scale=3)
 
@@ -205,6 +205,6 @@ async def test_recorded_flood_is_drawn_as_heavy_rain(client, runtime, clock, sam
     clock.time = FRAME_TIME
     store = runtime.get_component(RadarStore)
     regions = [store.grid.find_region(*KENTUCKY_FLOOD)]
-    store_recorded_frame(store, RecordedRadar(samples_directory, FRAME_TIME), regions, FRAME_TIME)
+    await store_recorded_frame(store, RecordedRadar(samples_directory, FRAME_TIME), regions, FRAME_TIME)
 
     assert find_color(await fetch_pixels(client, KENTUCKY_FLOOD), get_radar_color(45)).mean() > 0.01

@@ -89,7 +89,7 @@ class TileDownloader:
             decode_tile = partial(self._decode_plausible_tile, frame, tile)
             codes = await self._fetch_tile(url, decode_tile, reserved_count) if has_radar else coverage
             if codes is not None:
-                await asyncio.to_thread(self._store.frames.write_tile, frame.time, tile, np.maximum(codes, coverage))
+                await self._store.frames.write_tile(frame.time, tile, np.maximum(codes, coverage))
                 self.stored_count += 1
 
     def _decode_plausible_tile(self, frame: IndexFrame, tile: Tile, png: bytes, tile_size: int) -> PixelCodes:
@@ -104,7 +104,7 @@ class TileDownloader:
         url = self._index.build_coverage_url(tile, self._settings)
         coverage = await self._fetch_tile(url, decode_coverage_tile, reserved_count)
         if coverage is not None:
-            await asyncio.to_thread(self._store.coverage.write_tile, self._coverage_timestamp, tile, coverage)
+            await self._store.coverage.write_tile(self._coverage_timestamp, tile, coverage)
         return coverage
 
     async def _fetch_tile(

@@ -89,7 +89,7 @@ async def _fetch_fresh_index(runtime: Runtime, client: BudgetedClient) -> RadarI
 
     newest_timestamp = index.frames[-1].time
     # API processes learn from this directory that their regions lack a frame.
-    await asyncio.to_thread(runtime.get_component(RadarStore).frames.add_timestamp, newest_timestamp)
+    await runtime.get_component(RadarStore).frames.add_timestamp(newest_timestamp)
     if not is_frame_fresh(newest_timestamp, now_timestamp):
         raise UpstreamError(f"the newest frame in the radar index is {now_timestamp - newest_timestamp:.0f} s old")
     return index

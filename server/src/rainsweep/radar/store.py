@@ -1,5 +1,6 @@
-"""Decoded tiles as files, written by the worker and read by every process. All methods block: call them in a thread."""
+"""Decoded tiles as files, written by the worker and read by every process. Call synchronous methods in a thread."""
 
+import asyncio
 import math
 import shutil
 import zlib
@@ -7,6 +8,8 @@ from collections.abc import Collection, Iterable, Iterator
 from pathlib import Path
 from uuid import uuid4
 
+import aiofiles
+import aiofiles.os
 import numpy as np
 
 from rainsweep.radar.grid import PixelBounds, RadarGrid, Region, Tile, list_cell_indices
@@ -32,18 +35,20 @@ class TileStore:
             if all(self.has_tile(timestamp, tile) for tile in tiles):
                 yield timestamp
 
-    def add_timestamp(self, timestamp: int) -> None:
-        (self._directory / str(timestamp)).mkdir(parents=True, exist_ok=True)
+    async def add_timestamp(self, timestamp: int) -> None:
+        await aiofiles.os.makedirs(self._directory / str(timestamp), exist_ok=True)
 
     def has_tile(self, timestamp: int, tile: Tile) -> bool:
         return self._get_path(timestamp, tile).exists()
 
-    def write_tile(self, timestamp: int, tile: Tile, codes: PixelCodes) -> None:
-        self.add_timestamp(timestamp)
+    async def write_tile(self, timestamp: int, tile: Tile, codes: PixelCodes) -> None:
+        content = await asyncio.to_thread(zlib.compress, codes.tobytes(), level=1)
+        await self.add_timestamp(timestamp)
         path = self._get_path(timestamp, tile)
         temporary_path = path.with_suffix(f".{uuid4().hex}.tmp")
-        temporary_path.write_bytes(zlib.compress(codes.tobytes(), level=1))
-        temporary_path.replace(path)
+        async with aiofiles.open(temporary_path, "wb") as file:
+            await file.write(content)
+        await aiofiles.os.replace(temporary_path, path)
 
     def read_tile(self, timestamp: int, tile: Tile) -> PixelCodes | None:
         """Return None for a tile that is absent or that a power failure damaged."""

@@ -26,7 +26,7 @@ async def collect_alerts(client, device):
 
 
 async def test_approaching_band_on_radar_alerts(runtime, device):
-    store_radar_frames(runtime, 39.05, -95.68, build_rain_band(arrival_minutes=15, duration_minutes=30))
+    await store_radar_frames(runtime, 39.05, -95.68, build_rain_band(arrival_minutes=15, duration_minutes=30))
 
     await run_job_chain(runtime, "match_rain_alerts")
 

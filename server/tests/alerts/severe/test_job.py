@@ -5,6 +5,7 @@ import pytest
 from rainsweep.push.gateway import get_push_gateway
 from rainsweep.push.pending import load_pending_alerts
 from tests.support.alerts import (
+    create_events,
     ingest_warnings,
     list_alerts,
     list_pushed_alerts,
@@ -14,6 +15,7 @@ from tests.support.alerts import (
     run_job_chain,
     update_prefs,
 )
+from tests.support.devices import register_device
 from tests.support.hazards import ISSUE_TIME, build_square, build_warning_feature, build_zone_url
 
 WARNING = build_warning_feature()
@@ -146,6 +148,16 @@ async def test_device_woken_inside_a_warning_collects_it_before_the_next_run(cli
     response = await client.post("/push/collections", headers=device.headers)
 
     assert [alert["title"] for alert in response.json()["alerts"]] == ["Tornado Warning"]
+
+
+async def test_device_without_a_location_collects_its_other_alerts(client, runtime):
+    device = await register_device(client)
+    await ingest_warnings(runtime, build_warning_feature())
+    await create_events(runtime, device, kind="tropical")
+
+    response = await client.post("/push/collections", headers=device.headers)
+
+    assert [alert["kind"] for alert in response.json()["alerts"]] == ["tropical"]
 
 
 async def test_collection_does_not_repeat_a_delivered_warning(client, runtime, device):

@@ -24,7 +24,7 @@ async def load_recipients(session: AsyncSession, condition: ColumnElement[bool])
         PlaceRow.name,
         DeviceRow.time_zone,
         DeviceRow.uses_24_hour_clock,
-    ).where(apply_default(AlertPrefsRow.severe), condition)
+    ).where(apply_default(AlertPrefsRow.severe), ALERT_LAT.is_not(None), condition)
     return [WarningRecipient(*row) for row in await session.execute(statement)]
 
 

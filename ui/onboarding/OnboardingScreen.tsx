@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import iconImage from '@/assets/brand/icon.png';
 import { HAS_COMPLETED_ONBOARDING } from '@/core/preferences';
@@ -15,6 +15,9 @@ import { useBottomClearance } from '@/ui/navigation/tabBarLayout';
 
 import { ONBOARDING_STEPS, type OnboardingStepName } from './steps';
 
+// On a shorter screen, the icon would push the explanation behind the buttons.
+const MIN_HEIGHT_WITH_ICON = 700;
+
 export function OnboardingScreen(): ReactNode {
   const services = useServices();
   const [, setHasCompletedOnboarding] = useStoredValue(HAS_COMPLETED_ONBOARDING);
@@ -22,6 +25,7 @@ export function OnboardingScreen(): ReactNode {
   const [isRequesting, setIsRequesting] = useState(false);
   const { title, message, reasons, allowLabel } = ONBOARDING_STEPS[stepName];
   const paddingBottom = useBottomClearance();
+  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_WITH_ICON;
 
   const advanceStep = (): void => {
     if (stepName === 'location') setStepName('notifications');
@@ -39,7 +43,7 @@ export function OnboardingScreen(): ReactNode {
   return (
     <ScreenFrame>
       <ScrollView key={stepName} contentContainerStyle={styles.content}>
-        <Image aria-hidden source={iconImage} style={styles.icon} />
+        {hasIcon && <Image aria-hidden source={iconImage} style={styles.icon} />}
         <View style={styles.texts}>
           <AppText role="heading" variant="title" style={styles.centered}>
             {title}

@@ -22,7 +22,7 @@ export function MapNotice({
         {message}
       </AppText>
       {action && (
-        <AppText variant="strongCaption" color="accent">
+        <AppText variant="strongCaption" color="accent" style={styles.action}>
           {action.label}
         </AppText>
       )}
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.inset,
   },
   message: { flexShrink: 1 },
+  action: { flexShrink: 0 },
   // The negative margin keeps the spacing of a pill that has no action.
   target: {
     alignSelf: 'flex-start',

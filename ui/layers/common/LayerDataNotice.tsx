@@ -1,7 +1,7 @@
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactNode } from 'react';
 
-import { formatAge, SECOND_MS } from '@/core/time';
+import { formatAge, MINUTE_MS, SECOND_MS } from '@/core/time';
 import { useNow } from '@/state/useNow';
 import type { SourceQuery } from '@/state/useSourceQuery';
 import { useSustainedFlag } from '@/state/useSustainedFlag';
@@ -30,8 +30,11 @@ export function LayerDataNotice({
   const isMissingOrOld = useSustainedFlag(!data || now - Date.parse(data.updatedAt) > maxAgeMs, NOTICE_DELAY_MS);
 
   if (!errorCode && !isMissingOrOld) return null;
-  if (data)
-    return <MapNotice tone="caution" icon={ClockIcon} message={`${title} from ${formatAge(data.updatedAt, now)}`} />;
+  if (data) {
+    // "From just now" would not read as a caution.
+    const age = formatAge(Math.min(Date.parse(data.updatedAt), now - MINUTE_MS), now);
+    return <MapNotice tone="caution" icon={ClockIcon} message={`${title} from ${age}`} />;
+  }
   if (!errorCode) return <MapNotice icon={ClockIcon} message={`Loading ${title.toLowerCase()}…`} />;
   return <MapNotice tone="caution" message={`${title} unavailable`} action={{ label: 'Retry', onPress: refetch }} />;
 }

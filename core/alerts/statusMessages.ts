@@ -72,7 +72,7 @@ function describeSubject({ prefs, server }: AlertConditions): string {
 export function listStatusMessages(conditions: AlertConditions): StatusMessage[] {
   if (!hasAnyAlerts(conditions.prefs)) return [buildCaution('Alerts are off.', 'openAlertSettings')];
   const notificationProblem = conditions.areNotificationsBlocked
-    ? buildCaution('Notifications are off, so alerts only appear in this list.', 'allowNotifications')
+    ? buildCaution('Notifications are off, so alerts only appear here.', 'allowNotifications')
     : null;
   const problems = [notificationProblem, ...listServerProblems(conditions)].filter((problem) => problem !== null);
   return problems.length > 0 ? problems : [{ tone: 'success', text: `Watching ${describeSubject(conditions)}` }];

@@ -37,6 +37,7 @@ test('alerts without permissions', async ({ page }) => {
 
 test('alert setup without background location', async ({ page }) => {
   await openApp(page, { backgroundLocationPermission: 'requestable' });
+  await expect(page.getByText(/^Latest ·/)).toBeVisible();
   await captureScreen(page, 'alert-setup-notice');
   await page.getByRole('button', { name: /Alerts aren’t ready/ }).click();
   await captureScreen(page, 'alert-setup-background');
@@ -77,14 +78,20 @@ test('alerts offline', async ({ page }) => {
   await captureScreen(page, 'alert-settings-oceans');
 });
 
-test('tornado warning', async ({ page, request }) => {
+test('tornado warning on the map', async ({ page, request }) => {
   await openApp(page);
   await expect(page.getByText(/^Latest ·/)).toBeVisible();
   const withdrawWarning = await issueTornadoWarning(request, HOME_COORDINATES);
   await expect(page.getByText('Tornado Warning')).toBeVisible();
   await captureScreen(page, 'warning-banner');
-  await page.getByRole('tab', { name: 'Forecast' }).click();
+  await withdrawWarning();
+});
+
+test('tornado warning on the other tabs', async ({ page, request }) => {
+  await openApp(page, { path: '/forecast' });
   await expect(page.getByText('Today')).toBeVisible();
+  const withdrawWarning = await issueTornadoWarning(request, HOME_COORDINATES);
+  await expect(page.getByText('Tornado Warning')).toBeVisible();
   await captureScreen(page, 'forecast-warning');
   await page.getByRole('tab', { name: 'Alerts' }).click();
   await page.getByRole('button', { name: 'Read more' }).first().click();

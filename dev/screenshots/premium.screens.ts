@@ -73,7 +73,7 @@ test('pro radar', async ({ page, request }) => {
   await selectOption(page, /^Velocity/);
   const stormCenter = await findTornadoWarningCenter(request);
   await moveCamera(page, { center: stormCenter, zoom: 9 });
-  await pressMap(page, stormCenter);
+  await pressMap(page, { ...stormCenter, lat: stormCenter.lat + 0.05 });
   await captureScreen(page, 'pro-radar-velocity');
   await page.getByRole('button', { name: 'Tornado Warning', exact: true }).click();
   await expect(page.getByRole('dialog').getByText(/take cover now/i)).toBeVisible();

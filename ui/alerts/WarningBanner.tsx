@@ -9,7 +9,7 @@ import { useLocalWarnings } from '@/state/alerts/useLocalWarnings';
 import { useLocale } from '@/state/locale';
 import { useSelectedLocation } from '@/state/location/selectedLocation';
 import { useNow } from '@/state/useNow';
-import { RADIUS, SHADOWS, useTheme } from '@/theme';
+import { MAP_PANEL_MAX_FONT_SCALE, RADIUS, SHADOWS, useTheme } from '@/theme';
 import { AppText } from '@/ui/common/AppText';
 import { GradientView } from '@/ui/common/GradientView';
 import { Touchable } from '@/ui/common/Touchable';
@@ -17,20 +17,22 @@ import { Touchable } from '@/ui/common/Touchable';
 import { WarningSheet } from './WarningSheet';
 
 function Banner({ warnings, locationName }: { warnings: WeatherWarning[]; locationName?: string }): ReactNode {
-  const { colors, isLargeText } = useTheme();
+  const { colors, fontScale } = useTheme();
   const { uses24HourClock } = useLocale();
   const now = useNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [warning, ...otherWarnings] = warnings;
   if (!warning) return null;
 
+  // At the map's largest text size, the icons would push the text onto four lines.
+  const hasIcons = fontScale < MAP_PANEL_MAX_FONT_SCALE;
   const period = describeWarningPeriod(warning, now, uses24HourClock).headline;
   const details = [locationName, period, otherWarnings.length > 0 && `${otherWarnings.length} more`].filter(Boolean);
   return (
     <>
       <Touchable aria-live="assertive" onPress={() => setIsSheetOpen(true)}>
         <GradientView gradient="danger" style={styles.banner}>
-          {!isLargeText && <WarningIcon size={22} weight="fill" color={colors.inverseText} />}
+          {hasIcons && <WarningIcon size={22} weight="fill" color={colors.inverseText} />}
           <View style={styles.texts}>
             <AppText variant="row" color="inverseText">
               {warning.title}
@@ -39,7 +41,7 @@ function Banner({ warnings, locationName }: { warnings: WeatherWarning[]; locati
               {details.join(' · ')}
             </AppText>
           </View>
-          {!isLargeText && <CaretRightIcon size={14} weight="bold" color={colors.inverseText} />}
+          {hasIcons && <CaretRightIcon size={14} weight="bold" color={colors.inverseText} />}
         </GradientView>
       </Touchable>
       <WarningSheet warnings={warnings} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

@@ -73,7 +73,7 @@ const TROPICAL_ALERT = buildAlert(3, {
 export const QUAKE_ALERT = buildAlert(2, {
   kind: 'quake',
   title: 'Magnitude 5.1 earthquake',
-  body: '142 mi away at 9:38 PM. 6 km N of Ponca City, Oklahoma',
+  body: '142 mi away at 9:38 PM. Near Ponca City, Oklahoma',
   lat: 36.76,
   lon: -97.08,
   startsAt: '2026-07-28T02:38:00Z',

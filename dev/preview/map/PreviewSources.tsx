@@ -5,6 +5,7 @@ import {
   useEffect,
   useEffectEvent,
   useLayoutEffect,
+  useMemo,
   type ComponentProps,
   type ReactElement,
   type ReactNode,
@@ -44,10 +45,12 @@ export function PreviewGeoJSONSource({
   const map = useMap();
   // As on the phone, the source is updated only when its serialized data changes.
   const json = typeof data === 'string' ? data : JSON.stringify(data);
+  const parsedData = useMemo((): GeoJSON.GeoJSON => JSON.parse(json), [json]);
   useEffect(() => {
-    void map.getSource<GeoJSONSource>(id)?.setData(JSON.parse(json));
-  }, [map, id, json]);
-  return useSource(id, { ...options, type: 'geojson', data: { type: 'FeatureCollection', features: [] } }, children);
+    const source = map.getSource<GeoJSONSource>(id);
+    if (source && source.serialize().data !== parsedData) void source.setData(parsedData);
+  }, [map, id, parsedData]);
+  return useSource(id, { ...options, type: 'geojson', data: parsedData }, children);
 }
 
 export function PreviewRasterSource({

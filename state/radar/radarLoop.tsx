@@ -22,6 +22,7 @@ import { useRequiredContext } from '@/state/useRequiredContext';
 import { useSustainedFlag } from '@/state/useSustainedFlag';
 
 import { useForecastFrames } from './useForecastFrames';
+import { useHasDrawnFrames } from './useHasDrawnFrames';
 import { useLoopDownload } from './useLoopDownload';
 import { usePreloadedFrames, type PreloadedFrames } from './usePreloadedFrames';
 
@@ -33,6 +34,7 @@ export interface RadarLoop {
   coverageMask: PreloadedFrames<CachedFrame>;
   latestTime: number | undefined;
   isViewCached: boolean;
+  hasDrawnFrames: boolean;
   /** Offline, or the provider is slow or refusing: newer frames may exist than those shown. */
   isInterrupted: boolean;
   /** The index or the view's newest frame is loading, and is not yet slow. */
@@ -88,6 +90,7 @@ export function RadarLoopProvider({ isEnabled, isLoadingTilesRef, children }: Ra
   );
 
   const latestTime = steps.find(({ kind }) => kind === 'latest')?.time;
+  const hasDrawnFrames = useHasDrawnFrames(latestTime !== undefined, isLoadingTilesRef);
   const isBehind = isIndexLoading || !isViewCached || (latestTime ?? 0) < (newestFrameTime ?? Infinity);
   const isSlow = useSustainedFlag(isActive && isBehind, SLOW_PROVIDER_DELAY_MS);
   const isInterrupted = !isOnline || isIndexUnreachable || isSlow || (hasAttemptEnded && !isViewCached);
@@ -100,6 +103,7 @@ export function RadarLoopProvider({ isEnabled, isLoadingTilesRef, children }: Ra
       coverageMask,
       latestTime,
       isViewCached,
+      hasDrawnFrames,
       isInterrupted,
       isUpdating,
       forecastErrorCode,
@@ -111,6 +115,7 @@ export function RadarLoopProvider({ isEnabled, isLoadingTilesRef, children }: Ra
       coverageMask,
       latestTime,
       isViewCached,
+      hasDrawnFrames,
       isInterrupted,
       isUpdating,
       forecastErrorCode,

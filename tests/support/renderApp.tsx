@@ -30,6 +30,7 @@ export async function loadMaps() {
   screen.queryAllByTestId('weather-map').forEach((view) => fireEvent(view, 'layout', SCREEN_LAYOUT));
   screen.queryAllByTestId('map-view').forEach((view) => fireEvent(view, 'layout', SCREEN_LAYOUT));
   screen.queryAllByTestId('map').forEach((view) => fireEvent(view, 'didFinishLoadingStyle'));
+  screen.queryAllByTestId('map').forEach((view) => fireEvent(view, 'didFinishRenderingFrameFully'));
   await advanceTime();
 }
 

@@ -28,7 +28,7 @@ export function MapScreen(): ReactNode {
   const { isEnabled: isRadarEnabled } = useLayerSettings(RADAR_LAYER);
   const [press, setPress] = useState<MapPress | null>(null);
   const [droppedPin, setDroppedPin] = useState<Coordinates | null>(null);
-  const isLoadingTilesRef = useRef(false);
+  const isLoadingTilesRef = useRef(true);
   const isLocating = useDeviceLocation().status === 'locating';
   const isFixSlow = useSustainedFlag(isLocating, FIX_GRACE_PERIOD_MS);
 

@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 import { createFakeCoreServices } from '@/dev/fakes/coreServices';
@@ -129,4 +129,13 @@ it('downloads the loop when the cache cannot be listed', async () => {
   await renderApp({ services });
 
   expect(screen.getByText(/^Latest ·/)).toBeOnTheScreen();
+});
+
+it('says that radar is loading while the map has not drawn its first frame', async () => {
+  await renderApp();
+
+  fireEvent(screen.getByTestId('map'), 'didFinishRenderingFrame');
+  await advanceTime(2 * SECOND_MS);
+
+  expect(screen.getByText('Loading radar…')).toBeOnTheScreen();
 });

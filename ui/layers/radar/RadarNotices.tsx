@@ -28,16 +28,20 @@ function ForecastNotice(): ReactNode {
 }
 
 export function RadarNotices(): ReactNode {
-  const { latestTime, isViewCached, isInterrupted, isUpdating, retryDownload } = useRadarLoop();
+  const { latestTime, isViewCached, hasDrawnFrames, isInterrupted, isUpdating, retryDownload } = useRadarLoop();
   const { uses24HourClock } = useLocale();
   const now = useRadarNow();
   const isViewLoading = useSustainedFlag(!isViewCached, LOADING_NOTICE_DELAY_MS);
+  const isMapEmpty = useSustainedFlag(latestTime === undefined || !hasDrawnFrames, LOADING_NOTICE_DELAY_MS);
   const isOutsideCoverage = useIsViewOutsideCoverage();
   const retryAction = { label: 'Retry', onPress: retryDownload };
 
-  if (latestTime === undefined) {
-    return isInterrupted && <MapNotice tone="caution" message="Couldn’t load radar" action={retryAction} />;
+  if (latestTime === undefined && isInterrupted) {
+    return <MapNotice tone="caution" message="Couldn’t load radar" action={retryAction} />;
   }
+  if (isMapEmpty) return <MapNotice icon={ClockIcon} message="Loading radar…" />;
+  if (latestTime === undefined) return null;
+
   const isDelayed = isRadarDelayed(latestTime, now);
   return (
     <>

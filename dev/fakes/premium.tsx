@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CoreServices } from '@/core/services';
 import type { PremiumServices } from '@/state/premium/services';
 import { RADIUS } from '@/theme';
 import { AppText } from '@/ui/common/AppText';
@@ -19,7 +18,7 @@ function FakeAdSlot(): ReactNode {
   );
 }
 
-export function createFakePremiumServices(core: CoreServices): PremiumServices & { billing: FakeBilling } {
+export function createFakePremiumServices(): PremiumServices & { billing: FakeBilling } {
   return { billing: new FakeBilling(), AdSlot: FakeAdSlot };
 }
 

@@ -12,5 +12,5 @@ export type FakeServices = FakeCoreServices &
 
 /** For Jest: the phone's own map components, and a fake for everything else. */
 export function createFakeServices(core: FakeCoreServices = createFakeCoreServices()): FakeServices {
-  return { ...core, ...createFakeAlertServices(core), ...createFakePremiumServices(core), map: MAP_COMPONENTS };
+  return { ...core, ...createFakeAlertServices(core), ...createFakePremiumServices(), map: MAP_COMPONENTS };
 }

@@ -9,4 +9,4 @@ import { registerApp } from '@/ui/registerApp';
 const hostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 const services = createNativeServices(readDevConfig(`http://${hostname}:${DEV_API_PORT}`));
 
-registerApp({ ...services, ...createFakePremiumServices(services) });
+registerApp({ ...services, ...createFakePremiumServices() });

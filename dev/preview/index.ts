@@ -45,7 +45,7 @@ const core = createCoreServices({
 window.previewServices = {
   ...core,
   ...createPreviewAlertServices(core),
-  ...createFakePremiumServices(core),
+  ...createFakePremiumServices(),
   map: PREVIEW_MAP_COMPONENTS,
 };
 registerApp(window.previewServices);

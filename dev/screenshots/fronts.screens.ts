@@ -13,6 +13,8 @@ test('fronts layer', async ({ page }) => {
   await moveCamera(page, { center: { lat: 37, lon: -98 }, zoom: 3 });
   await expect.poll(() => listDrawnFeatures(page, 'fronts')).not.toHaveLength(0);
   await captureScreen(page, 'fronts-layer');
+  // After a resize, maplibre-gl finds symbols at their previous screen positions until the camera moves.
+  await moveCamera(page, { center: { lat: 38, lon: -100 }, zoom: 3 });
   await pressMap(page, HIGH_POSITION);
   await expect(page.getByRole('heading', { name: 'High pressure' })).toBeVisible();
   await captureScreen(page, 'fronts-sheet');

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -14,7 +14,7 @@ export function setUpNativeProjects() {
   const directory = mkdtempSync(path.join(tmpdir(), 'rainsweep-prebuild-'));
 
   beforeAll(() => {
-    INPUT_PATHS.filter(existsSync).forEach((inputPath) =>
+    INPUT_PATHS.forEach((inputPath) =>
       cpSync(inputPath, path.join(directory, inputPath), { recursive: true }),
     );
     symlinkSync(path.resolve('node_modules'), path.join(directory, 'node_modules'));

@@ -16,6 +16,7 @@ from rainsweep.devices.router import router as devices_router
 from rainsweep.forecast.router import router as forecast_router
 from rainsweep.geocoding.router import router as geocoding_router
 from rainsweep.health.router import router as health_router
+from rainsweep.layers.middleware import RepeatedLayerRequestMiddleware
 from rainsweep.layers.registry import LAYERS
 from rainsweep.operator.router import router as operator_router
 from rainsweep.places.router import router as places_router
@@ -65,6 +66,7 @@ def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     )
     register_error_handlers(app)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
+    app.add_middleware(RepeatedLayerRequestMiddleware)
     app.add_middleware(RateLimitMiddleware)
     app.add_middleware(AccessLogMiddleware)
     for router in ROUTERS:

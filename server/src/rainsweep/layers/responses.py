@@ -8,7 +8,7 @@ from pydantic import BaseModel
 
 from rainsweep.api.caching import EncodedBody, build_public_response, encode_json_body
 from rainsweep.api.errors import UnavailableError
-from rainsweep.layers.cache import LayerCache
+from rainsweep.layers.cache import LayerCache, RecentResponse, get_request_key
 from rainsweep.layers.feed import Feed, RecordT, Snapshot
 from rainsweep.runtime import Runtime
 
@@ -18,7 +18,14 @@ BuildModel = Callable[..., Awaitable[BaseModel]]
 async def serve_layer(request: Request, layer_id: str, build_model: BuildModel, *arguments: Hashable) -> Response:
     """Respond with `build_model(runtime, *arguments)`. `build_model` is a cache key, so define it at module level."""
     runtime: Runtime = request.app.state.runtime
-    body = await runtime.get_component(LayerCache).get_value(layer_id, _build_body, build_model, *arguments)
+    cache = runtime.get_component(LayerCache)
+    recent_responses = cache.recent_responses
+    body = await cache.get_value(layer_id, _build_body, build_model, *arguments)
+    recent_responses[get_request_key(request.scope)] = RecentResponse(request.scope["route"], body)
+    return build_layer_response(request, body)
+
+
+def build_layer_response(request: Request, body: EncodedBody) -> Response:
     # Clients must revalidate, or the phone's HTTP cache would answer the refresh that follows a change message.
     return build_public_response(request, body, max_age_seconds=0)
 

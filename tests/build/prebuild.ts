@@ -14,9 +14,7 @@ export function setUpNativeProjects() {
   const directory = mkdtempSync(path.join(tmpdir(), 'rainsweep-prebuild-'));
 
   beforeAll(() => {
-    INPUT_PATHS.forEach((inputPath) =>
-      cpSync(inputPath, path.join(directory, inputPath), { recursive: true }),
-    );
+    INPUT_PATHS.forEach((inputPath) => cpSync(inputPath, path.join(directory, inputPath), { recursive: true }));
     symlinkSync(path.resolve('node_modules'), path.join(directory, 'node_modules'));
     const env = { ...process.env, ...EXPO_ENVIRONMENT, API_URL: PREBUILD_API_URL, APPLE_TEAM_ID: 'TEAMID0000' };
     execFileSync('npx', ['expo', 'prebuild', '--no-install'], { cwd: directory, env, stdio: 'pipe' });

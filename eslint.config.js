@@ -28,7 +28,17 @@ function restrictImports(files, allowedDirectories, extraPatterns = []) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['core/api/generated', 'server', 'ios', 'android', '**/dist', '**/.expo', '.cache', 'test-results']),
+  globalIgnores([
+    'core/api/generated',
+    'server',
+    'ios',
+    'android',
+    '**/dist',
+    '**/.expo',
+    '.cache',
+    'test-results',
+    'expo-env.d.ts',
+  ]),
   expoConfig,
   {
     rules: {

@@ -1,7 +1,7 @@
 import { API_URL } from '@/tests/browser/support/addresses';
-import { getTimeline } from '@/tests/browser/support/radar';
 import { waitForMap } from '@/tests/browser/support/map';
 import { openApp } from '@/tests/browser/support/openApp';
+import { getTimeline } from '@/tests/browser/support/radar';
 import { expect, test } from '@/tests/browser/support/test';
 
 import { captureScreen } from './captureScreen';

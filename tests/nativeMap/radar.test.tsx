@@ -4,16 +4,16 @@ import fc from 'fast-check';
 
 import { MAX_ZOOM, MIN_ZOOM } from '@/core/geo/cameraTarget';
 import { computeWorldSize, unprojectFromMercator, type Viewport } from '@/core/geo/viewport';
+import { selectCachedLoop } from '@/core/radar/cachedFrames';
+import { downloadLoop } from '@/core/radar/downloadLoop';
 import { FUTURE_RADAR_SOURCE } from '@/core/radar/forecastFrames';
+import { selectTiles } from '@/core/radar/tiles';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import { COVERAGE_TILE_ROUTE, RADAR_TILE_ROUTE } from '@/dev/fakes/radarProvider';
 import { buildFutureRadar, FUTURE_IMAGE_ROUTE } from '@/dev/fakes/records/futureRadar';
-import { selectCachedLoop } from '@/core/radar/cachedFrames';
-import { downloadLoop } from '@/core/radar/downloadLoop';
-import { selectTiles } from '@/core/radar/tiles';
 import { ServicesContext } from '@/state/services';
-import { ObservedFrameLayer } from '@/ui/layers/radar/RadarFrameLayers';
 import { advanceTime, pressControl, renderApp, START_TIME } from '@/tests/support/renderApp';
+import { ObservedFrameLayer } from '@/ui/layers/radar/RadarFrameLayers';
 
 import { readMountedLayers } from './support/mountedStyle';
 import { buildSolidPng, keepLayers, renderColors, type Color, type Probe } from './support/pixels';

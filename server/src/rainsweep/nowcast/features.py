@@ -9,6 +9,7 @@ import numpy as np
 
 from rainsweep.nowcast.grids import (
     CELL_KM,
+    blur_image,
     build_positions,
     build_pyramid,
     downsample_image,
@@ -21,11 +22,16 @@ from rainsweep.nowcast.sequence import GridFrame, RadarSequence
 
 LEVEL_COUNT = 6
 CONTEXT_LEVEL = 1
-STATE_LEVELS = (0, 1, 2, 3, 5)
+STATE_LEVELS = (0, 1, 2, 4)
+# Samples before and beyond the upstream position show how much an error in speed would matter.
+ALONG_TRACK_FACTORS = (0.55, 1.45)
+ALONG_TRACK_LEVEL = 2
 TREND_LEVELS = (2, 5)
 LOCAL_LEVEL = 3
 CORE_INTENSITY = 18
 MAX_ECHO_DISTANCE_KM = 80
+# In cells per minute. Slower motion has no reliable direction.
+CALM_SPEED = 0.02
 
 
 class ContextChannel(IntEnum):
@@ -38,29 +44,34 @@ class ContextChannel(IntEnum):
 
 @dataclass(frozen=True)
 class FeatureImages:
-    """`context` is at CONTEXT_LEVEL and `local` at LOCAL_LEVEL; the others are keyed by pyramid level.
+    """`state` and `trend` are indexed by pyramid level.
 
     state: intensity, rain fraction, core intensity, latest change along the motion.
     trend: mean change along the motion, magnitude of the latest change, gradient along the motion, coverage.
     local: what stays in one location, such as orographic rain: intensity, its mean and minimum, mean growth.
+    kinematics: how uniform and steady the motion is. Propagation is a system's velocity relative to its cells.
     """
 
     context: FloatArray
-    state: dict[int, FloatArray]
+    state: list[FloatArray]
     trend: dict[int, FloatArray]
     local: FloatArray
+    kinematics: FloatArray
 
     def sample_context(self, positions_xy: FloatArray) -> FloatArray:
         return sample_image(self.context, positions_xy, CONTEXT_LEVEL)
 
     def sample_features(self, target_xy: FloatArray, upstream_xy: FloatArray, system_xy: FloatArray) -> FloatArray:
         """Return [N, feature] from three arrays of positions [1, N, 2]."""
+        along_track_xy = [target_xy + factor * (upstream_xy - target_xy) for factor in ALONG_TRACK_FACTORS]
         samples = [
             self.sample_context(upstream_xy),
-            *(sample_image(image, upstream_xy, level) for level, image in self.state.items()),
+            *(sample_image(self.state[level], upstream_xy, level) for level in STATE_LEVELS),
+            *(sample_image(self.state[ALONG_TRACK_LEVEL], xy, ALONG_TRACK_LEVEL) for xy in along_track_xy),
             *(sample_image(image, upstream_xy, level) for level, image in self.trend.items()),
             sample_image(self.state[SYSTEM_LEVEL], system_xy, SYSTEM_LEVEL),
             sample_image(self.local, target_xy, LOCAL_LEVEL),
+            sample_image(self.kinematics, upstream_xy, MOTION_LEVEL),
         ]
         # Copying the four channels as one 16-byte element is several times faster.
         return np.hstack([sample[0].view(np.complex128) for sample in samples]).view(np.float32)
@@ -83,17 +94,17 @@ def build_feature_images(sequence: RadarSequence, motion: MotionField) -> Featur
     local = merge_channels(
         intensities[-1], intensities.mean(axis=0), intensities.min(axis=0), step_changes.mean(axis=0)
     )
-    state_pyramid = _build_state_pyramid(sequence, step_changes[-1])
     return FeatureImages(
         context=merge_channels(
             _compute_echo_distance(intensities[-1]),
             _compute_contiguity(sequence.rain_fraction),
             coverage,
-            np.sqrt(velocity[..., 0] ** 2 + velocity[..., 1] ** 2),
+            _compute_speed(velocity),
         ),
-        state={level: state_pyramid[level] for level in STATE_LEVELS},
+        state=_build_state_pyramid(sequence, step_changes[-1]),
         trend=_select_levels(trend, TREND_LEVELS),
         local=downsample_image(local, LOCAL_LEVEL - 1),
+        kinematics=_compute_kinematics(motion),
     )
 
 
@@ -122,6 +133,19 @@ def _compute_tracked_coverage(frames: list[GridFrame]) -> FloatArray:
     # Sampling repeats the edge, so this marks every position outside the image as uncovered.
     coverage[[0, -1]] = coverage[:, [0, -1]] = 0
     return coverage
+
+
+def _compute_kinematics(motion: MotionField) -> FloatArray:
+    velocity = motion.echo_velocity
+    divergence = cv2.Sobel(velocity[..., 0], -1, 1, 0, ksize=1) + cv2.Sobel(velocity[..., 1], -1, 0, 1, ksize=1)
+    propagation = motion.system_velocity - velocity
+    forward_propagation = np.vecdot(propagation, velocity) / (_compute_speed(velocity) + np.float32(CALM_SPEED))
+    velocity_change = blur_image(_compute_speed(motion.latest_echo_velocity - velocity), sigma_cells=2)
+    return merge_channels(np.asarray(divergence), _compute_speed(propagation), forward_propagation, velocity_change)
+
+
+def _compute_speed(velocity: FloatArray) -> FloatArray:
+    return np.asarray(np.sqrt(velocity[..., 0] ** 2 + velocity[..., 1] ** 2))
 
 
 def _compute_echo_distance(intensity: FloatArray) -> FloatArray:

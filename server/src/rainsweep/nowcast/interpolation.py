@@ -12,8 +12,8 @@ from rainsweep.nowcast.reflectivity import FloatArray
 # Lead 0 is the observation.
 KNOT_MINUTES = np.insert(MODEL_LEAD_MINUTES, 0, 0)
 # Earlier knots adjoin the observation's probability of exactly 0 or 1, which would make a parabola overshoot.
-# At later knots the probability is almost linear.
-CURVED_KNOT_INDICES = np.flatnonzero((KNOT_MINUTES >= 5) & (KNOT_MINUTES <= 50))
+# Between the wide steps of later knots, a parabola adds false alarms and warns of no more onsets.
+CURVED_KNOT_INDICES = np.flatnonzero((KNOT_MINUTES >= 5) & (KNOT_MINUTES < 30))
 
 
 @dataclass(frozen=True)

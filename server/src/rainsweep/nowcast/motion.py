@@ -22,12 +22,14 @@ REGULARIZATION = 1e-5
 
 @dataclass(frozen=True)
 class MotionField:
-    """Velocity of rain cells (at MOTION_LEVEL) and of whole rain systems (at SYSTEM_LEVEL).
+    """Velocity of rain cells and of whole rain systems, at MOTION_LEVEL.
 
     They differ where cells travel along a band, or form on one side of a storm and decay on the other.
     """
 
     echo_velocity: FloatArray
+    # From the last two frames alone.
+    latest_echo_velocity: FloatArray
     system_velocity: FloatArray
 
 
@@ -35,6 +37,9 @@ def estimate_motion_field(frames: list[GridFrame]) -> MotionField:
     matched = _match_patches(frames)
     echo_images = [blur_image(frame.intensity[1], 0.3) for frame in frames]
     refined = _refine_velocity(matched, frames, echo_images, image_level=1, level=MOTION_LEVEL, sigma_cells=2)
+    latest = _refine_velocity(
+        refined, frames[-2:], echo_images[-2:], image_level=1, level=MOTION_LEVEL, sigma_cells=1.5
+    )
     system_images = [
         blur_image(downsample_image(frame.intensity[1].clip(0, MAX_SYSTEM_INTENSITY), SYSTEM_LEVEL - 1), 0.8)
         for frame in frames
@@ -44,21 +49,22 @@ def estimate_motion_field(frames: list[GridFrame]) -> MotionField:
         system = _refine_velocity(
             system, frames, system_images, image_level=SYSTEM_LEVEL, level=SYSTEM_LEVEL, sigma_cells=2.5
         )
-    return MotionField(echo_velocity=refined, system_velocity=system)
+    return MotionField(
+        echo_velocity=refined,
+        latest_echo_velocity=latest,
+        system_velocity=sample_image(system, build_positions(refined.shape, MOTION_LEVEL), SYSTEM_LEVEL),
+    )
 
 
 def trace_displacements(motion: MotionField, lead_minutes: FloatArray) -> FloatArray:
     """Return [lead, H, W, 4] at MOTION_LEVEL: the (x, y) offset to the upstream position by echo and system motion."""
     positions = build_positions(motion.echo_velocity.shape, MOTION_LEVEL)
-    system_velocity = sample_image(motion.system_velocity, positions, SYSTEM_LEVEL)
-    upstream = positions
     velocity = motion.echo_velocity
     displacements = []
-    for previous_lead, lead in pairwise([0, *lead_minutes]):
-        step_minutes = lead - previous_lead
-        velocity = sample_image(motion.echo_velocity, upstream - step_minutes / 2 * velocity, MOTION_LEVEL)
-        upstream = upstream - step_minutes * velocity
-        displacements.append(merge_channels(upstream - positions, -lead * system_velocity))
+    for lead in lead_minutes:
+        # Rain arrives at the velocity that it has upstream. The velocity of the dry area ahead is only interpolated.
+        velocity = sample_image(motion.echo_velocity, positions - lead * velocity, MOTION_LEVEL)
+        displacements.append(merge_channels(-lead * velocity, -lead * motion.system_velocity))
     return np.stack(displacements)
 
 

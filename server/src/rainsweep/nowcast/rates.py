@@ -36,7 +36,8 @@ def estimate_cutoffs(images: FeatureImages, displacements: FloatArray, network: 
     """Return log-odds cutoffs [threshold, rain type, lead]; rain type 0 is widespread rain and 1 is showers."""
     positions_xy = _select_echo_positions(images)
     cutoffs = np.stack([_match_areas(images, displacements, network, positions_xy, lead) for lead in MAX_CUTOFFS], -1)
-    return cutoffs @ build_interpolation_weights(np.array(list(MAX_CUTOFFS), dtype=np.float32), MODEL_LEAD_MINUTES)
+    # A shower's log-odds fall with the logarithm of the lead time.
+    return cutoffs @ build_interpolation_weights(np.log(list(MAX_CUTOFFS)), np.log(MODEL_LEAD_MINUTES))
 
 
 def compute_rates(logits: FloatArray, samples: TrajectorySamples, cutoffs: FloatArray) -> FloatArray:

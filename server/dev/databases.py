@@ -42,13 +42,13 @@ def open_development_database() -> Iterator[str]:
 
 
 @contextmanager
-def open_temporary_database() -> Iterator[str]:
-    """Yield the URL of a new, migrated database, and drop it afterwards."""
+def open_temporary_database(revision: str = "head") -> Iterator[str]:
+    """Yield the URL of a new database that is migrated to `revision`, and drop it afterwards."""
     database_name = f"rainsweep_temporary_{uuid4().hex[:12]}"
     create_database_if_missing(database_name)
     try:
         database_url = build_database_url(database_name)
-        migrate_database(database_url)
+        migrate_database(database_url, revision)
         yield database_url
     finally:
         with connect_to_server() as connection:

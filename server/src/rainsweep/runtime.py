@@ -2,8 +2,10 @@
 
 from __future__ import annotations
 
+import gc
 from collections.abc import AsyncIterator, Callable
 from contextlib import AsyncExitStack, asynccontextmanager
+from functools import cache
 from typing import TypeVar, cast
 
 from sqlalchemy.ext.asyncio import async_sessionmaker
@@ -36,8 +38,15 @@ class Runtime:
         return cast(ComponentT, self._components[factory])
 
 
+@cache
+def _freeze_startup_objects() -> None:
+    """Each full garbage collection would traverse all imported modules, which stops the process for about 0.15 s."""
+    gc.freeze()
+
+
 @asynccontextmanager
 async def open_runtime(settings: Settings, services: Services) -> AsyncIterator[Runtime]:
+    _freeze_startup_objects()
     async with AsyncExitStack() as exit_stack:
         runtime = Runtime(settings, services, exit_stack)
         exit_stack.push_async_callback(runtime.engine.dispose)

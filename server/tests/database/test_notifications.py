@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from rainsweep.database.notifications import MAX_PAYLOAD_BYTES, publish_notification
+from rainsweep.database.notifications import MAX_PAYLOAD_BYTES, publish_notification, publish_notifications
 from tests.support.database import terminate_connections
 from tests.support.polling import wait_until
 
@@ -19,6 +19,17 @@ async def test_subscriber_receives_committed_payload(runtime):
     await publish_payload(runtime, "a:b")
 
     assert await wait_until(lambda: payloads) == ["a:b"]
+
+
+async def test_subscriber_receives_every_payload_of_a_batch(runtime):
+    payloads = []
+    runtime.notifications.subscribe_to_topic("example", payloads.append)
+
+    async with runtime.create_session.begin() as session:
+        await publish_notifications(session, "example", ["a,b", "c"])
+
+    await wait_until(lambda: "c" in payloads)
+    assert payloads == ["a,b", "c"]
 
 
 async def test_subscription_survives_database_restart(runtime, database_url):

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import text
 
 from rainsweep.push import sender
 from rainsweep.push.gateway import get_push_gateway
@@ -121,3 +122,16 @@ async def test_quiet_hours_silence_everything_but_severe_warnings(client, runtim
     await run_job_chain(runtime, "send_alerts")
 
     assert [alert.is_silent for alert in list_pushed_alerts(runtime)] == [expected]
+
+
+async def test_marking_alerts_as_sent_writes_no_index_entries(runtime, gateway):
+    gateway.outcome = "accepted"
+    await create_events(runtime, *await insert_recipients(runtime, 500))
+
+    async with runtime.create_session.begin() as session:
+        await sender.send_pending_alerts(runtime, session)
+        heap_only_count = await session.scalar(
+            text("SELECT pg_stat_get_xact_tuples_hot_updated('alert_event'::regclass)")
+        )
+
+    assert heap_only_count == 500

@@ -91,10 +91,15 @@ async def insert_events(session: AsyncSession, drafts: Sequence[AlertDraft], now
 
 async def load_alerted_keys(session: AsyncSession, kind: AlertKind, source_ids: Iterable[str]) -> set[AlertKey]:
     """Return the keys of the events that are pending or delivered."""
-    statement = select(AlertEventRow.source_id, AlertEventRow.device_id).where(
-        AlertEventRow.kind == kind, AlertEventRow.source_id.in_(set(source_ids)), ~IS_MISSED
-    )
+    is_alerted = _build_alerted_condition(kind, source_ids)
+    statement = select(AlertEventRow.source_id, AlertEventRow.device_id).where(is_alerted)
     return {(source_id, device_id) for source_id, device_id in await session.execute(statement)}
+
+
+async def load_alerted_source_ids(session: AsyncSession, kind: AlertKind, source_ids: Iterable[str]) -> set[str]:
+    """Return those of `source_ids` that have a pending or delivered event."""
+    statement = select(AlertEventRow.source_id).where(_build_alerted_condition(kind, source_ids)).distinct()
+    return set(await session.scalars(statement))
 
 
 async def expire_events(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
@@ -111,6 +116,10 @@ async def expire_events(session: AsyncSession, *conditions: ColumnElement[bool])
         .execution_options(synchronize_session=False)
     )
     return len(expired_numbers.all())
+
+
+def _build_alerted_condition(kind: AlertKind, source_ids: Iterable[str]) -> ColumnElement[bool]:
+    return and_(AlertEventRow.kind == kind, AlertEventRow.source_id.in_(set(source_ids)), ~IS_MISSED)
 
 
 async def _store_bulletins(session: AsyncSession, drafts: Sequence[AlertDraft], now: datetime) -> None:

@@ -59,13 +59,15 @@ class AlertEventRow(Base):
     __table_args__ = (
         UniqueConstraint("kind", "source_id", "device_id"),
         Index(None, "device_id", "sequence_number"),
-        Index("ix_alert_event_pending", "sent_at", postgresql_where=text(PENDING_CONDITION)),
+        Index("ix_alert_event_pending", "expires_at", postgresql_where=text(PENDING_CONDITION)),
         Index(
             "uq_alert_event_pending_rain",
             "device_id",
             unique=True,
             postgresql_where=text(f"kind = 'rain' AND {PENDING_CONDITION}"),
         ),
+        # With room in the page and no index on `sent_at`, marking an event as sent writes no index entry.
+        {"postgresql_with": {"fillfactor": 45}},
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())

@@ -10,5 +10,5 @@ def build_alembic_config(database_url: str) -> Config:
     return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
 
 
-def migrate_database(database_url: str) -> None:
-    command.upgrade(build_alembic_config(database_url), "head")
+def migrate_database(database_url: str, revision: str = "head") -> None:
+    command.upgrade(build_alembic_config(database_url), revision)

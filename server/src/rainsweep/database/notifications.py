@@ -2,12 +2,12 @@
 
 import asyncio
 from collections import defaultdict
-from collections.abc import AsyncIterator, Callable
+from collections.abc import AsyncIterator, Callable, Sequence
 from contextlib import asynccontextmanager
 
 import psycopg
 import structlog
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Text, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 CHANNEL = "rainsweep"
@@ -20,11 +20,16 @@ logger = structlog.get_logger()
 
 
 async def publish_notification(session: AsyncSession, topic: str, payload: str = "") -> None:
-    """Deliver `payload` to the subscribers of `topic` in every process when `session` commits."""
-    payload_bytes = len(payload.encode())
+    await publish_notifications(session, topic, [payload])
+
+
+async def publish_notifications(session: AsyncSession, topic: str, payloads: Sequence[str]) -> None:
+    """Deliver each of `payloads` to the subscribers of `topic` in every process when `session` commits."""
+    payload_bytes = max((len(payload.encode()) for payload in payloads), default=0)
     if payload_bytes > MAX_PAYLOAD_BYTES:
         raise ValueError(f"payload must be at most {MAX_PAYLOAD_BYTES} bytes, got {payload_bytes}")
-    await session.execute(select(func.pg_notify(CHANNEL, f"{topic}:{payload}")))
+    messages = literal([f"{topic}:{payload}" for payload in payloads], ARRAY(Text))
+    await session.execute(select(func.pg_notify(CHANNEL, func.unnest(messages))))
 
 
 class NotificationListener:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from rainsweep.database.notifications import MAX_PAYLOAD_BYTES, publish_notification
+from rainsweep.database.notifications import MAX_PAYLOAD_BYTES, publish_notifications
 from rainsweep.push.gateway import PushMessage, SendOutcome
 from rainsweep.runtime import Runtime
 
@@ -21,8 +21,10 @@ class WebSocketPushGateway:
 
     async def send(self, messages: Sequence[PushMessage]) -> Sequence[SendOutcome]:
         tokens = [message.token for message in messages]
+        payloads = [
+            ",".join(tokens[start_index : start_index + TOKENS_PER_NOTIFICATION])
+            for start_index in range(0, len(tokens), TOKENS_PER_NOTIFICATION)
+        ]
         async with self._runtime.create_session.begin() as session:
-            for start_index in range(0, len(tokens), TOKENS_PER_NOTIFICATION):
-                payload = ",".join(tokens[start_index : start_index + TOKENS_PER_NOTIFICATION])
-                await publish_notification(session, ALERTS_PENDING_TOPIC, payload)
+            await publish_notifications(session, ALERTS_PENDING_TOPIC, payloads)
         return ["accepted" for _ in messages]

@@ -5,7 +5,14 @@ from datetime import datetime, timedelta
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rainsweep.alerts.events import IS_PENDING, AlertKey, expire_events, insert_events, load_alerted_keys
+from rainsweep.alerts.events import (
+    IS_PENDING,
+    AlertKey,
+    expire_events,
+    insert_events,
+    load_alerted_keys,
+    load_alerted_source_ids,
+)
 from rainsweep.alerts.models import AlertEventRow
 from rainsweep.alerts.severe.recipients import load_nearby_recipients
 from rainsweep.alerts.severe.rule import WarningDecision, can_notify, match_warnings
@@ -23,14 +30,14 @@ async def match_severe_alerts(runtime: Runtime, session: AsyncSession) -> JobRes
     warnings = list(filter(can_notify, active.warnings)) if active else []
     # Once expired, the undelivered event of a warning that has been extended is renewed below.
     await expire_events(session, AlertEventRow.kind == "severe", AlertEventRow.expires_at <= now)
-    alerted_keys = await load_alerted_keys(session, "severe", (warning.message.id for warning in warnings))
+    alerted_ids = await load_alerted_source_ids(session, "severe", (warning.message.id for warning in warnings))
 
     # A new warning goes to the sender at once. The others are matched again by the next run.
-    alerted_ids = {source_id for source_id, _ in alerted_keys}
     new_warnings = [warning for warning in warnings if warning.message.id not in alerted_ids]
-    decision = await _match_nearby_devices(session, new_warnings, alerted_keys, now)
+    decision = await _match_nearby_devices(session, new_warnings, set(), now)
     withdrawn_count = 0
     if not decision.drafts:
+        alerted_keys = await load_alerted_keys(session, "severe", alerted_ids)
         decision = await _match_nearby_devices(session, warnings, alerted_keys, now)
         withdrawn_count = await _withdraw_uncovered_events(session, decision.covered_keys)
 

@@ -6,6 +6,7 @@ import signal
 import structlog
 
 from rainsweep.alerts.jobs import ALERT_JOBS
+from rainsweep.devices.pruning import PRUNE_DEVICES
 from rainsweep.forecast.jobs import FORECAST_JOBS
 from rainsweep.jobs.pruning import PRUNE_JOB_LOG
 from rainsweep.jobs.scheduler import schedule_jobs
@@ -15,7 +16,14 @@ from rainsweep.runtime import open_runtime
 from rainsweep.services import Services
 from rainsweep.settings import Settings
 
-JOBS = [*RADAR_JOBS, *FORECAST_JOBS, *(job for layer in LAYERS for job in layer.jobs), *ALERT_JOBS, PRUNE_JOB_LOG]
+JOBS = [
+    *RADAR_JOBS,
+    *FORECAST_JOBS,
+    *(job for layer in LAYERS for job in layer.jobs),
+    *ALERT_JOBS,
+    PRUNE_DEVICES,
+    PRUNE_JOB_LOG,
+]
 
 logger = structlog.get_logger()
 

@@ -1,5 +1,6 @@
 """Data that a release has stored must open in every later one."""
 
+from datetime import UTC, datetime
 from pathlib import Path
 from uuid import UUID
 
@@ -74,3 +75,11 @@ async def test_alert_that_was_unsent_before_the_upgrade_is_sent(runtime, clock):
     await run_job_chain(runtime, "send_alerts")
 
     assert [event.sent_at for event in await load_events(runtime)] == [clock.time]
+
+
+async def test_old_device_is_not_pruned_right_after_the_upgrade(client, runtime, clock, device):
+    clock.time = datetime.now(UTC)
+
+    await run_job_chain(runtime, "prune_devices")
+
+    assert len((await client.get("/places", headers=device.headers)).json()["places"]) == 1

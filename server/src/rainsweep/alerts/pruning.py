@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import delete, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rainsweep.alerts.models import AlertEventRow, BulletinRow
+from rainsweep.alerts.models import AlertEventRow, BulletinRow, StormStateRow
 from rainsweep.jobs.job import Job, JobResult
 from rainsweep.runtime import Runtime
 
@@ -19,6 +19,7 @@ async def prune_alerts(runtime: Runtime, session: AsyncSession) -> JobResult:
     deleted_count = len(deleted_numbers.all())
     is_quoted = exists().where(AlertEventRow.bulletin_digest == BulletinRow.digest)
     await session.execute(delete(BulletinRow).where(BulletinRow.created_at < cutoff, ~is_quoted))
+    await session.execute(delete(StormStateRow).where(StormStateRow.advisory_time < cutoff))
     return JobResult({"deleted_count": deleted_count})
 
 

@@ -26,7 +26,12 @@ async def get_current_device(
     token: BearerToken, session: RequestSession, runtime: CurrentRuntime, request: Request, response: Response
 ) -> DeviceRow:
     response.headers["Cache-Control"] = "private, no-store"
-    return await authenticate_device(session, runtime.settings, token, should_lock=request.method != "GET")
+    is_write = request.method != "GET"
+    device = await authenticate_device(session, runtime.settings, token, should_lock=is_write)
+    # The app writes on every launch and background wake, so reads need not lock the row to record activity.
+    if is_write:
+        device.last_active_on = runtime.get_time().date()
+    return device
 
 
 CurrentDevice = Annotated[DeviceRow, Depends(get_current_device)]

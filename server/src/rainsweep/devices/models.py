@@ -1,8 +1,8 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Text
+from sqlalchemy import ForeignKey, Text, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rainsweep.database.base import Base
@@ -20,6 +20,8 @@ class DeviceRow(Base):
     platform: Mapped[Platform] = mapped_column(Text)
     push_token: Mapped[str | None]
     created_at: Mapped[datetime]
+    # A date, so that it costs one write a day.
+    last_active_on: Mapped[date] = mapped_column(server_default=func.current_date())
     last_lat: Mapped[float | None]
     last_lon: Mapped[float | None]
     last_fix_at: Mapped[datetime | None]

@@ -21,7 +21,8 @@ async def register_device(
     """Create an anonymous device. Its token is valid until the device is deleted."""
     limit = RateLimitItemPerHour(runtime.settings.registrations_per_hour)
     enforce_rate_limit(runtime, limit, "registration", get_client_address(request))
-    device = DeviceRow(platform=registration.platform, created_at=runtime.get_time())
+    now = runtime.get_time()
+    device = DeviceRow(platform=registration.platform, created_at=now, last_active_on=now.date())
     session.add(device)
     await session.flush()
     return DeviceCredentials(device_id=device.id, token=create_token(runtime.settings, "device", str(device.id)))

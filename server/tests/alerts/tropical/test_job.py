@@ -55,6 +55,17 @@ async def test_storm_outside_the_chosen_basins_does_not_alert(client, runtime, c
     assert list_pushed_titles(runtime) == []
 
 
+@pytest.mark.parametrize(("day_count", "expected"), [(29, []), (31, ["Tropical Storm Milton has formed"])])
+async def test_storm_state_is_kept_for_30_days_after_its_last_advisory(runtime, clock, day_count, expected):
+    await ingest_storms(runtime, {})
+    clock.advance_time(days=day_count)
+    await run_job_chain(runtime, "prune_alerts")
+
+    await ingest_storms(runtime, {})
+
+    assert list_pushed_titles(runtime) == expected
+
+
 @pytest.mark.recorded
 async def test_milton_series_alerts_on_each_change(runtime, clock, samples_directory):
     await ingest_storms(runtime)

@@ -3,9 +3,12 @@ import pytest
 from PIL import Image
 
 from rainsweep.radar.images import build_palette_image, encode_png
+from rainsweep.radar.palette import NO_ECHO_DBZ
 from rainsweep.radar.store import RadarStore
 from tests.support.radar import DRY, TOPEKA, build_rain_band, fetch_error, fetch_summary, request_forecast
 
+SIOUX_CITY = (42.5, -96.4)
+WIDESPREAD_RAIN = build_rain_band(arrival_minutes=-200, duration_minutes=400)
 CORRUPT_TILE = {"content": encode_png(build_palette_image(np.full((512, 512), 54 + 32, np.uint8)))}
 UNUSABLE_RESPONSES = {
     "server error": {"status_code": 500},
@@ -150,7 +153,7 @@ async def test_corrupt_tile_is_not_requested_on_every_run(first_result, run_inge
 
 @pytest.fixture
 async def ingest_dropout(add_alert_device, run_ingestion, upstream, clock):
-    upstream.compute_dbz = build_rain_band(arrival_minutes=-200, duration_minutes=400)
+    upstream.compute_dbz = WIDESPREAD_RAIN
     await add_alert_device(*TOPEKA)
     await run_ingestion()
     upstream.compute_dbz = DRY
@@ -172,13 +175,53 @@ async def test_one_empty_frame_does_not_end_widespread_rain(ingest_dropout, clie
 async def test_lasting_dropout_is_unavailable_instead_of_dry(ingest_dropout, client):
     await ingest_dropout(frame_count=3)
 
-    assert (await request_forecast(client)).status_code == 503
+    assert await fetch_error(client) == (503, "radar_stale")
+
+
+async def test_lasting_dropout_keeps_the_forecast_of_the_rest_of_the_region(ingest_dropout, client):
+    await ingest_dropout(frame_count=4)
+
+    assert (await fetch_summary(client, *SIOUX_CITY))["status"] == "dry"
 
 
 async def test_empty_frames_count_as_dry_after_an_hour(ingest_dropout, client):
     await ingest_dropout(frame_count=8)
 
     assert (await fetch_summary(client))["status"] == "dry"
+
+
+class TestOneSilentRadar:
+    @pytest.fixture(autouse=True)
+    async def result(self, add_alert_device, run_ingestion, upstream, clock):
+        def compute_dbz(east_km, north_km, minutes):
+            is_silent = (np.hypot(east_km, north_km) < 110) & (minutes == 10)
+            return np.where(is_silent, NO_ECHO_DBZ, WIDESPREAD_RAIN(east_km, north_km, minutes))
+
+        upstream.compute_dbz = compute_dbz
+        await add_alert_device(*TOPEKA)
+        clock.advance_time(minutes=10)
+        return await run_ingestion()
+
+    async def test_its_area_is_unavailable_instead_of_dry(self, client):
+        assert await fetch_error(client) == (503, "radar_stale")
+
+    async def test_its_area_has_no_future_radar(self, client):
+        response = await client.get("/radar/future", params={"lat": TOPEKA[0], "lon": TOPEKA[1]})
+
+        assert response.json()["code"] == "radar_stale"
+
+    async def test_neighboring_radar_keeps_its_forecast(self, client):
+        assert (await fetch_summary(client, TOPEKA[0], TOPEKA[1] - 1.6))["status"] == "raining"
+
+    async def test_job_log_counts_its_tiles(self, result):
+        assert result.counts["dropout_count"] == 2
+
+    async def test_forecast_returns_with_its_next_frame(self, run_ingestion, clock, client):
+        clock.advance_time(minutes=10)
+
+        await run_ingestion()
+
+        assert (await fetch_summary(client))["detail"] == "Lasting 60+ min"
 
 
 async def test_minutes_count_from_now_when_the_provider_is_late(add_alert_device, run_ingestion, upstream, client):

@@ -2,7 +2,7 @@ import numpy as np
 import pytest
 
 from rainsweep.radar.palette import UNKNOWN_CODE
-from rainsweep.radar.quality import CorruptTileError, reject_constant_block, reject_dropout, remove_clutter
+from rainsweep.radar.quality import CorruptTileError, reject_constant_block, remove_clutter
 
 EMPTY_TILE = np.zeros((256, 256), np.uint8)
 
@@ -13,9 +13,9 @@ def draw_square(size, dbz, left=41):
     return codes
 
 
-def is_rejected(check_tile, *frames):
+def is_rejected(codes):
     try:
-        check_tile(*frames)
+        reject_constant_block(codes)
     except CorruptTileError:
         return True
     return False
@@ -23,25 +23,12 @@ def is_rejected(check_tile, *frames):
 
 @pytest.mark.parametrize(("size", "dbz"), [(32, 54), (32, 40), (96, 19)])
 def test_large_block_of_one_value_is_corrupt(size, dbz):
-    assert is_rejected(reject_constant_block, draw_square(size, dbz))
+    assert is_rejected(draw_square(size, dbz))
 
 
 @pytest.mark.parametrize(("size", "dbz"), [(31, 54), (95, 39), (200, 18)])
 def test_small_or_weak_block_is_plausible(size, dbz):
-    assert not is_rejected(reject_constant_block, draw_square(size, dbz))
-
-
-def test_empty_tile_after_widespread_rain_is_a_dropout():
-    assert is_rejected(reject_dropout, EMPTY_TILE, draw_square(40, 30))
-
-
-@pytest.mark.parametrize("square", [(20, 30), (40, 15), (32, 30, 0)], ids=["shower", "drizzle", "at the edge"])
-def test_tile_can_become_empty_after_little_rain(square):
-    assert not is_rejected(reject_dropout, EMPTY_TILE, draw_square(*square))
-
-
-def test_rain_that_leaves_an_echo_is_not_a_dropout():
-    assert not is_rejected(reject_dropout, draw_square(5, 10), draw_square(40, 30))
+    assert not is_rejected(draw_square(size, dbz))
 
 
 @pytest.mark.parametrize("sizes", [(6, 6, 6, 6), (6, 0, 5, 6)], ids=["steady", "flickering"])

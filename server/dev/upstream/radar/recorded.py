@@ -35,7 +35,7 @@ class RecordedRadar:
         # Steps alternate between 4 and 6 minutes.
         self._mosaic_paths = sorted(mosaic_directory.glob("*.png"))[::2]
         self._mosaic_start_index = self._mosaic_paths.index(mosaic_directory / MOSAIC_START_FILE_NAME)
-        self._melbourne_directories = sorted((samples_directory / "rainviewer/sequences/melbourne").glob("[0-9]*"))
+        self._melbourne_directories = list_melbourne_directories(samples_directory)
 
     def sample_coverage(self, lats: Field, lons: Field) -> NDArray[np.bool_]:
         dbz, _ = self.sample_frame(lats, lons, self._start_time)
@@ -61,7 +61,7 @@ class RecordedRadar:
         world_size = MELBOURNE_TILE_SIZE * 2**MELBOURNE_ZOOM
         rows = convert_lat_to_y(lats, world_size) - MELBOURNE_TILE_YS.start * MELBOURNE_TILE_SIZE
         columns = convert_lon_to_x(lons, world_size) - MELBOURNE_TILE_XS.start * MELBOURNE_TILE_SIZE
-        return _sample_nearest(_read_melbourne_frame(directory), rows, columns)
+        return _sample_nearest(read_melbourne_frame(directory), rows, columns)
 
 
 @lru_cache(maxsize=FRAME_COUNT)
@@ -71,8 +71,12 @@ def _read_mosaic(path: Path) -> PixelCodes:
         return np.asarray(image)
 
 
+def list_melbourne_directories(samples_directory: Path) -> list[Path]:
+    return sorted((samples_directory / "rainviewer/sequences/melbourne").glob("[0-9]*"))
+
+
 @lru_cache(maxsize=FRAME_COUNT)
-def _read_melbourne_frame(directory: Path) -> PixelCodes:
+def read_melbourne_frame(directory: Path) -> PixelCodes:
     def read_tile(x: int, y: int) -> PixelCodes:
         return decode_radar_tile((directory / f"{MELBOURNE_ZOOM}_{x}_{y}.png").read_bytes(), MELBOURNE_TILE_SIZE)
 

@@ -10,11 +10,12 @@ import numpy as np
 from cachetools import TTLCache
 
 from rainsweep.radar.budget import BudgetedClient
+from rainsweep.radar.dropouts import MAX_DROPOUT_SECONDS, mask_dropout
 from rainsweep.radar.grid import Tile
 from rainsweep.radar.images import decode_coverage_tile, decode_radar_tile
 from rainsweep.radar.palette import UNKNOWN_CODE, PixelCodes
 from rainsweep.radar.provider import IndexFrame, RadarIndex
-from rainsweep.radar.quality import reject_constant_block, reject_dropout
+from rainsweep.radar.quality import reject_constant_block
 from rainsweep.radar.store import RadarStore
 from rainsweep.runtime import Runtime
 from rainsweep.upstream.client import UpstreamError
@@ -25,8 +26,6 @@ RUN_TIMEOUT_SECONDS = 25
 COVERAGE_PERIOD_SECONDS = 24 * 3600
 # Tiles that keep failing would otherwise use up the budget of every run.
 UNUSABLE_TILE_RETRY_DELAY_SECONDS = 120
-# After a longer gap, the rain of the previous frame can have ended.
-MAX_DROPOUT_SECONDS = 3600
 
 
 def create_error_cache(runtime: Runtime) -> TTLCache[str, Exception]:
@@ -45,6 +44,7 @@ class TileDownloader:
         self._coverage_timestamp = now_timestamp - now_timestamp % COVERAGE_PERIOD_SECONDS
         self.stored_count = 0
         self.deferred_count = 0
+        self.dropout_count = 0
         self.errors: list[Exception] = []
 
     async def download_frames(self, tiles: Sequence[Tile], reserved_count: int) -> None:
@@ -86,19 +86,20 @@ class TileDownloader:
         # Oldest first: a request that waits for the newest frame then finds the whole history.
         for frame in frames:
             url = self._index.build_frame_url(frame, tile, self._settings)
-            decode_tile = partial(self._decode_plausible_tile, frame, tile)
+            decode_tile = partial(self._decode_plausible_tile, frame, tile, coverage)
             codes = await self._fetch_tile(url, decode_tile, reserved_count) if has_radar else coverage
             if codes is not None:
-                await self._store.frames.write_tile(frame.time, tile, np.maximum(codes, coverage))
+                await self._store.frames.write_tile(frame.time, tile, codes)
                 self.stored_count += 1
+                self.dropout_count += UNKNOWN_CODE in codes[coverage != UNKNOWN_CODE]
 
-    def _decode_plausible_tile(self, frame: IndexFrame, tile: Tile, png: bytes, tile_size: int) -> PixelCodes:
+    def _decode_plausible_tile(
+        self, frame: IndexFrame, tile: Tile, coverage: PixelCodes, png: bytes, tile_size: int
+    ) -> PixelCodes:
         codes = decode_radar_tile(png, tile_size)
         reject_constant_block(codes)
-        previous_codes = self._store.frames.read_newest_tile(tile, frame.time - MAX_DROPOUT_SECONDS, frame.time)
-        if previous_codes is not None:
-            reject_dropout(codes, previous_codes)
-        return codes
+        earlier_tiles = self._store.frames.read_earlier_tiles(frame.time, tile, MAX_DROPOUT_SECONDS)
+        return mask_dropout(np.maximum(codes, coverage), earlier_tiles, self._store.grid.get_tile_km_per_pixel(tile))
 
     async def _download_coverage(self, tile: Tile, reserved_count: int) -> PixelCodes | None:
         url = self._index.build_coverage_url(tile, self._settings)

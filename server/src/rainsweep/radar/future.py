@@ -13,7 +13,7 @@ from rainsweep.radar.future_area import FutureArea
 from rainsweep.radar.grid import Region
 from rainsweep.radar.history import MIN_HISTORY_FRAME_COUNT
 from rainsweep.radar.images import build_palette_image, encode_png
-from rainsweep.radar.minute_forecast import NoCoverageError
+from rainsweep.radar.minute_forecast import build_unknown_location_error
 from rainsweep.radar.palette import PixelCodes
 from rainsweep.radar.schemas import FutureRadar, FutureRadarFrame
 from rainsweep.radar.service import RadarService
@@ -28,9 +28,9 @@ RENDER_LIMIT = RateLimitItemPerMinute(1200)
 
 async def build_future_radar(runtime: Runtime, lat: float, lon: float) -> FutureRadar:
     """Raises the same errors as the minute forecast."""
-    if not (await read_radar_window(runtime, lat, lon, width=1, height=1)).is_covered.all():
-        raise NoCoverageError
     service = runtime.get_component(RadarService)
+    if not (await read_radar_window(runtime, lat, lon, width=1, height=1)).is_covered.all():
+        raise await build_unknown_location_error(service.store, lat, lon)
     area = FutureArea.from_location(service.store.grid, lat, lon)
     timestamp = (await service.request_regions(area.list_regions())).require_history()[-1]
     updated_at = datetime.fromtimestamp(timestamp, UTC)

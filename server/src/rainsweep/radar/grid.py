@@ -96,8 +96,14 @@ class RadarGrid:
         return [tile for tile in dict.fromkeys(tiles) if tile]
 
     def get_km_per_pixel(self, region: Region) -> float:
-        return compute_km_per_pixel(float(convert_y_to_lat(region.row * REGION_SIZE, self.world_size)), self.world_size)
+        return self._compute_km_per_pixel(region.row * REGION_SIZE)
+
+    def get_tile_km_per_pixel(self, tile: Tile) -> float:
+        return self._compute_km_per_pixel((tile.y + 0.5) * self.tile_size)
 
     def get_margin(self, region: Region) -> int:
         """Return the width in pixels of the surroundings from which rain can reach the region."""
         return min(math.ceil(REGION_MARGIN_KM / self.get_km_per_pixel(region) / MARGIN_STEP) * MARGIN_STEP, MAX_MARGIN)
+
+    def _compute_km_per_pixel(self, y: float) -> float:
+        return compute_km_per_pixel(float(convert_y_to_lat(y, self.world_size)), self.world_size)

@@ -56,6 +56,7 @@ async def ingest_radar(runtime: Runtime, session: AsyncSession) -> JobResult:
     counts = {
         "stored_count": downloader.stored_count,
         "deferred_count": downloader.deferred_count,
+        "dropout_count": downloader.dropout_count,
         "failed_count": len(failures),
         "rejected_count": len(downloader.errors) - len(failures),
     }

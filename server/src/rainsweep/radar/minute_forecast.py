@@ -5,12 +5,13 @@ import math
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
-from rainsweep.api.errors import NotFoundError
+from rainsweep.api.errors import NotFoundError, UnavailableError
 from rainsweep.nowcast.reflectivity import FloatArray
 from rainsweep.radar.region_forecast import RegionForecast
 from rainsweep.radar.runs import FORECAST_MINUTES, round_values
 from rainsweep.radar.schemas import ForecastMinute, MinuteForecast
 from rainsweep.radar.service import RadarService
+from rainsweep.radar.store import RadarStore
 from rainsweep.radar.summary import get_current_rate, is_forecast_known, summarize_forecast
 from rainsweep.runtime import Runtime
 
@@ -35,7 +36,7 @@ async def build_minute_forecast(runtime: Runtime, lat: float, lon: float) -> Min
     now = runtime.get_time().replace(microsecond=0)
     mm_per_hr, probability, is_snow = await _forecast_point(await service.load_forecast(region, history), lat, lon, now)
     if not is_forecast_known(mm_per_hr):
-        raise NoCoverageError
+        raise await build_unknown_location_error(service.store, lat, lon)
     rates, probabilities = _convert_to_optional_floats(mm_per_hr), _convert_to_optional_floats(probability)
     return MinuteForecast(
         lat=lat,
@@ -50,6 +51,12 @@ async def build_minute_forecast(runtime: Runtime, lat: float, lon: float) -> Min
         ],
         summary=summarize_forecast(mm_per_hr, probability, is_snow),
     )
+
+
+async def build_unknown_location_error(store: RadarStore, lat: float, lon: float) -> NoCoverageError | UnavailableError:
+    if await asyncio.to_thread(store.is_location_covered, lat, lon):
+        return UnavailableError("radar_stale", "The radar at this location has stopped reporting.")
+    return NoCoverageError()
 
 
 async def find_current_precipitation(runtime: Runtime, lat: float, lon: float) -> CurrentPrecipitation | None:

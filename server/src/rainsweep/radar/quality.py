@@ -3,14 +3,10 @@
 import cv2
 import numpy as np
 
-from rainsweep.radar.palette import UNKNOWN_CODE, PixelCodes, convert_codes_to_dbz
+from rainsweep.radar.palette import PixelCodes, convert_codes_to_dbz
 
 # A square of one value is corrupt from this dBZ. The largest in recorded rain were 16 px at 32 dBZ and 32 px at 7 dBZ.
 MIN_CORRUPT_DBZ_BY_BLOCK_SIZE = {32: 40, 96: 19}
-
-# Rain over this share of a tile cannot end without a trace between two frames.
-MIN_WIDESPREAD_RAIN_SHARE = 0.02
-MIN_WIDESPREAD_RAIN_DBZ = 20
 
 MIN_CLUTTER_FRAME_COUNT = 3
 MIN_CLUTTER_DBZ = 15
@@ -31,17 +27,6 @@ def reject_constant_block(codes: PixelCodes) -> None:
         block_codes = codes[(min_codes > 0) & (min_codes == cv2.dilate(codes, kernel))]
         if (convert_codes_to_dbz(block_codes) >= min_dbz).any():
             raise CorruptTileError(f"tile has a constant block of {block_size} px and at least {min_dbz} dBZ")
-
-
-def reject_dropout(codes: PixelCodes, previous_codes: PixelCodes) -> None:
-    """A radar network that stops reporting gives empty tiles inside the coverage mask, which would read as dry."""
-    if ((codes > 0) & (codes < UNKNOWN_CODE)).any():
-        return
-    # Rain near an edge can have moved into the next tile.
-    margin = len(codes) // 8
-    was_raining = convert_codes_to_dbz(previous_codes)[margin:-margin, margin:-margin] >= MIN_WIDESPREAD_RAIN_DBZ
-    if was_raining.mean() >= MIN_WIDESPREAD_RAIN_SHARE:
-        raise CorruptTileError(f"tile has no echo, but {was_raining.mean():.0%} of its previous frame was rain")
 
 
 def remove_clutter(frames: PixelCodes, km_per_pixel: float) -> None:

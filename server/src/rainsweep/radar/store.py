@@ -59,13 +59,14 @@ class TileStore:
             return None
         return np.frombuffer(content, np.uint8).reshape(tile_size, tile_size)
 
-    def read_newest_tile(
-        self, tile: Tile, min_timestamp: float = 0, max_timestamp: float = math.inf
-    ) -> PixelCodes | None:
-        for timestamp in self.find_timestamps([tile]):
-            if min_timestamp <= timestamp <= max_timestamp:
-                return self.read_tile(timestamp, tile)
-        return None
+    def read_newest_tile(self, tile: Tile) -> PixelCodes | None:
+        timestamp = next(self.find_timestamps([tile]), None)
+        return None if timestamp is None else self.read_tile(timestamp, tile)
+
+    def read_earlier_tiles(self, timestamp: int, tile: Tile, max_age_seconds: int) -> dict[int, PixelCodes]:
+        """Return the versions of `tile` by their age in seconds at `timestamp`, newest first."""
+        ages = (timestamp - other for other in self.list_timestamps() if 0 < timestamp - other <= max_age_seconds)
+        return {age: codes for age in ages if (codes := self.read_tile(timestamp - age, tile)) is not None}
 
     def read_pixels(self, timestamp: int, bounds: PixelBounds) -> PixelCodes:
         """Pixels without a tile are unknown."""
@@ -105,3 +106,10 @@ class RadarStore:
         """Return the newest frames that are complete in all of `regions`."""
         timestamps = self.frames.find_timestamps(self.grid.list_tiles(regions))
         return select_history(timestamp for timestamp in timestamps if timestamp <= max_timestamp)
+
+    def is_location_covered(self, lat: float, lon: float) -> bool:
+        """By the provider's mask, which does not show a radar that has stopped reporting."""
+        [(y, x)] = self.grid.project_points(lat, lon).astype(int).tolist()
+        tile_size = self.grid.tile_size
+        coverage = self.coverage.read_newest_tile(Tile(x // tile_size, y // tile_size))
+        return coverage is not None and bool(coverage[y % tile_size, x % tile_size] != UNKNOWN_CODE)

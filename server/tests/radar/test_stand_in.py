@@ -1,9 +1,11 @@
+from datetime import timedelta
+
 import httpx
 import numpy as np
 import pytest
 from fastapi import FastAPI
 
-from dev.scenario import Scenario
+from dev.scenario import SQUALL_ARRIVAL_DELAY, SQUALL_PERIOD, Scenario
 from dev.upstream.radar import create_router
 from rainsweep.radar.images import decode_radar_tile
 from rainsweep.radar.window import read_radar_window
@@ -112,6 +114,14 @@ class TestGeneratedWeather:
         await ingest_location(*TOPEKA)
 
         assert (await fetch_summary(client))["startsInMin"] == pytest.approx(25, abs=3)
+
+    async def test_change_to_the_next_squall_line_is_not_a_dropout(self, add_alert_device, run_ingestion, clock):
+        clock.time += SQUALL_ARRIVAL_DELAY + SQUALL_PERIOD / 2 + timedelta(minutes=15)
+        await add_alert_device(*TOPEKA)
+
+        counts = (await run_ingestion()).counts
+
+        assert (counts["rejected_count"], counts["dropout_count"]) == (0, 0)
 
     async def test_montana_has_snow(self, ingest_location, client):
         await ingest_location(*MONTANA)

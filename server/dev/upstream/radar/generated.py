@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import partial
 
 import numpy as np
 from numpy.typing import NDArray
@@ -45,8 +46,9 @@ class GeneratedRadar:
 
         hours = (time - self.scenario.start_time) / timedelta(hours=1)
         home_east_km, home_north_km = compute_offsets_km(lats, lons, HOME_LAT, HOME_LON)
-        squall_offsets_km = (home_east_km - self.scenario.compute_squall_east_km(time), home_north_km)
-        add_echoes(squall_offsets_km, SQUALL_EXTENT_KM, compute_squall_dbz, has_snow=False)
+        squall_east_km = self.scenario.compute_squall_east_km(time)
+        compute_line_dbz = partial(compute_squall_dbz, travelled_km=squall_east_km)
+        add_echoes((home_east_km - squall_east_km, home_north_km), SQUALL_EXTENT_KM, compute_line_dbz, has_snow=False)
         for system in WEATHER_SYSTEMS:
             offsets_km = compute_offsets_km(lats, lons, system.lat, system.lon)
             add_echoes(offsets_km, system.radius_km * EXTENT_PER_RADIUS, system.compute_dbz, system.kind == "snow")

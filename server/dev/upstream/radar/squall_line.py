@@ -7,9 +7,12 @@ from dev.upstream.radar.noise import CELL_NOISE, SHEET_NOISE, Field, saturate_db
 
 SQUALL_EXTENT_KM = 380.0
 CORE_DEPTH_KM = 9.0
+# The line forms and decays beyond this distance from the home location. A sudden end would be a radar dropout.
+FADE_START_KM = 160
+FADE_DB_PER_KM = 0.5
 
 
-def compute_squall_dbz(east_km: Field, north_km: Field, hours: float) -> Field:
+def compute_squall_dbz(east_km: Field, north_km: Field, hours: float, travelled_km: float) -> Field:
     """`east_km` is a row and `north_km` a column of offsets from the leading edge at the home latitude."""
     cells = CELL_NOISE.sample_field(east_km * 0.8, north_km * 0.7, hours)
     sheet = SHEET_NOISE.sample_field(east_km, north_km * 0.8, hours)
@@ -30,4 +33,5 @@ def compute_squall_dbz(east_km: Field, north_km: Field, hours: float) -> Field:
 
     scattered_distance_squared = ((depth_km + 10) / 140) ** 2 + ((north_km + 175) / 90) ** 2
     scattered_dbz = saturate_dbz(12 - 24 * scattered_distance_squared + 17 * cells + 8 * sheet, 33, slope=0.5)
-    return np.asarray(np.maximum(core_dbz, np.maximum(trailing_dbz, scattered_dbz)))
+    fade_db = FADE_DB_PER_KM * max(abs(travelled_km) - FADE_START_KM, 0)
+    return np.asarray(np.maximum(core_dbz, np.maximum(trailing_dbz, scattered_dbz)) - fade_db)

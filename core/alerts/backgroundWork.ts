@@ -7,6 +7,7 @@ import { HAS_COMPLETED_ONBOARDING } from '@/core/preferences';
 import type { CoreServices } from '@/core/services';
 
 import { ALERT_PREFS, hasAnyAlerts, needsAlertLocation, uploadAlertPrefs } from './alertPrefs';
+import { refreshServerCopy } from './refreshServerCopy';
 import type { AlertServices, BackgroundWork } from './services';
 import { stopAlerts } from './stopAlerts';
 
@@ -43,7 +44,11 @@ export async function handleBackgroundWake(
     return false;
   }
   // These go first, so that the collection includes a warning that the phone has just entered.
-  await Promise.allSettled([uploadFixIfNeeded(services, readFix), uploadAlertPrefs(services)]);
+  await Promise.allSettled([
+    uploadFixIfNeeded(services, readFix),
+    uploadAlertPrefs(services),
+    refreshServerCopy(services),
+  ]);
   const [collection] = await Promise.allSettled([services.pushGateway.collectAlerts()]);
   return collection.status === 'fulfilled';
 }

@@ -5,6 +5,7 @@ import { ALERT_PREFS } from './alertPrefs';
 import { LiveConnection } from './liveConnection';
 import { ServerPushGateway } from './pushGateway';
 import { showNewAlerts } from './receivedAlerts';
+import { SERVER_COPY_REFRESH_TIME } from './refreshServerCopy';
 import type { AlertServices } from './services';
 
 type Transport = Pick<AlertServices, 'liveConnection' | 'pushGateway'>;
@@ -26,6 +27,7 @@ export function startAlerts<Services extends AlertServices>(core: CoreServices, 
   session.subscribeToRegistration(() => {
     const { prefs, uploadState } = store.getValue(ALERT_PREFS);
     if (uploadState === 'uploaded') void store.setValue(ALERT_PREFS, { prefs, uploadState: 'unsent' });
+    void store.setValue(SERVER_COPY_REFRESH_TIME, 0);
   });
   return services;
 }

@@ -4,6 +4,7 @@ import { createAnonymousClient, createDeviceClient } from '@/core/api/apiClient'
 import { DeviceSession, type CredentialStorage } from '@/core/api/deviceSession';
 import { registerDevice, type DeviceLocale, type DeviceRegistration } from '@/core/api/generated';
 import type { Client } from '@/core/api/generated/client';
+import { trackServerClock } from '@/core/api/serverClock';
 import type { BasemapUrls } from '@/core/basemap';
 import type { AppConfig } from '@/core/config';
 import type { Unsubscribe } from '@/core/emitter';
@@ -46,13 +47,14 @@ export function createCoreServices(
 ): CoreServices {
   const { config, platform } = system;
   const store = new ValueStore(system.keyValueStorage);
-  const anonymousClient = createAnonymousClient(http, config.apiUrl);
+  const apiHttp = trackServerClock(http, store);
+  const anonymousClient = createAnonymousClient(apiHttp, config.apiUrl);
   const session = new DeviceSession(
     system.credentialStorage,
     store,
     async () => (await registerDevice({ client: anonymousClient, body: { platform } })).data,
   );
-  const apiClient = createDeviceClient(http, config.apiUrl, session);
+  const apiClient = createDeviceClient(apiHttp, config.apiUrl, session);
   return {
     ...system,
     store,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { AlertEvent, PushedAlert } from '@/core/api/generated';
 import { zAlertEvent } from '@/core/api/generated/zod.gen';
+import { getServerTime } from '@/core/api/serverClock';
 import { HAS_COMPLETED_ONBOARDING } from '@/core/preferences';
 import type { StoredValue, ValueStore } from '@/core/storage/valueStore';
 
@@ -39,7 +40,7 @@ export async function showNewAlerts(
 
     // Shown before it is stored: a crash in between then repeats a warning instead of losing it.
     if (canNotify) await notifications.showAlert(alert);
-    const receivedAlert = { ...alert, sentAt: new Date().toISOString() };
+    const receivedAlert = { ...alert, sentAt: new Date(getServerTime(store)).toISOString() };
     await store.updateValue(RECEIVED_ALERTS, (others) => [receivedAlert, ...others].slice(0, MAX_STORED_ALERT_COUNT));
   }
 }

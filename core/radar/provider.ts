@@ -1,9 +1,10 @@
-import type { AxiosInstance, AxiosResponse } from 'axios';
+import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 
+import { computeClockOffsetMs } from '@/core/clockOffset';
 import type { AppConfig } from '@/core/config';
 import { validatePng } from '@/core/png';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
+import { DAY_MS, SECOND_MS } from '@/core/time';
 
 export interface RadarFrame {
   time: number;
@@ -15,7 +16,7 @@ export interface RadarIndex {
   frames: RadarFrame[];
   /** Opaque where no radar reaches. Its `time` is the current day, so it is downloaded once a day. */
   coverageMask: RadarFrame;
-  /** The provider's clock minus the phone's, truncated to whole minutes. */
+  /** The provider's clock minus the phone's, in whole minutes. */
   clockOffsetMs: number;
 }
 
@@ -28,12 +29,6 @@ const indexSchema = z.object({
   host: z.url(),
   radar: z.object({ past: z.array(z.object({ time: z.int().positive(), path: z.string().startsWith('/') })).min(1) }),
 });
-
-/** 0 without a valid Date header. Age is the time that the response has spent in a cache. */
-function computeClockOffsetMs({ date, age = 0 }: AxiosResponse['headers']): number {
-  const providerTime = Date.parse(String(date)) + Number(age) * SECOND_MS;
-  return Math.trunc((providerTime - Date.now()) / MINUTE_MS) * MINUTE_MS || 0;
-}
 
 export function createRainViewerProvider(
   http: AxiosInstance,

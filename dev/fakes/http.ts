@@ -15,7 +15,7 @@ export interface FakeRequest {
 }
 
 /** `unreachable` fails without a response. */
-export type FakeResponse = { status?: number; data?: unknown } | 'unreachable';
+export type FakeResponse = { status?: number; data?: unknown; headers?: Record<string, string> } | 'unreachable';
 type Handler = (request: FakeRequest) => FakeResponse | Promise<FakeResponse>;
 
 function buildHttpError(response: AxiosResponse): AxiosError {
@@ -55,7 +55,8 @@ export class FakeHttp {
 
     const result = await this.routes.find(({ pattern }) => matchRoute(pattern, request.route))?.handler(request);
     if (!result || result === 'unreachable') throw buildRequestError('unreachable');
-    const response = { status: result.status ?? 200, statusText: '', data: result.data, headers: {}, config };
+    const { status = 200, data, headers = {} } = result;
+    const response = { status, statusText: '', data, headers, config };
     if (response.status >= 400) throw buildHttpError(response);
     return response;
   }

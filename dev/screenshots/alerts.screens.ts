@@ -12,6 +12,11 @@ import { captureScreen } from './captureScreen';
 test('alert list', async ({ page }) => {
   const warnings = { updatedAt: WARNING_AT_HOME.issuedAt, warnings: [WARNING_AT_HOME] };
   await page.clock.setSystemTime('2026-07-28T11:02:00Z');
+  // The app would otherwise correct that time to the server's.
+  await page.route(`${API_URL}/**`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, headers: { ...response.headers(), date: '' } });
+  });
   await page.route(`${API_URL}/alerts?*`, (route) => route.fulfill({ json: FIXED_ALERT_PAGE }));
   await page.route(`${API_URL}/alerts/status`, (route) => route.fulfill({ json: WORKING_ALERT_STATUS }));
   await page.route(`${API_URL}/warnings?*`, (route) => route.fulfill({ json: warnings }));
@@ -20,6 +25,7 @@ test('alert list', async ({ page }) => {
   await captureScreen(page, 'alerts');
   await page.getByRole('button', { name: /^Heavy rain/ }).click();
   await captureScreen(page, 'alert-rain');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('alerts without permissions', async ({ page }) => {

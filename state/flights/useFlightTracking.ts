@@ -1,5 +1,5 @@
 import { TRACKED_FLIGHT, TRACKING_DURATION_MS } from '@/core/flights/storedFlights';
-import { useNow } from '@/state/useNow';
+import { usePhoneTime } from '@/state/useNow';
 import { useStoredValue } from '@/state/useStoredValue';
 
 interface FlightTracking {
@@ -11,7 +11,7 @@ interface FlightTracking {
 
 export function useFlightTracking(): FlightTracking {
   const [trackedFlight, setTrackedFlight] = useStoredValue(TRACKED_FLIGHT);
-  const now = useNow();
+  const now = usePhoneTime();
   return {
     trackedIdent: trackedFlight && trackedFlight.expiresAt > now ? trackedFlight.ident : '',
     startTracking: (ident) => setTrackedFlight({ ident, expiresAt: Date.now() + TRACKING_DURATION_MS }),

@@ -14,7 +14,7 @@ import { roundCoordinates, type Coordinates } from '@/core/geo/coordinates';
 import { formatAge, SECOND_MS } from '@/core/time';
 import { useIsScreenActive } from '@/state/activity';
 import { useNearbyQuery } from '@/state/useNearbyQuery';
-import { useNow } from '@/state/useNow';
+import { useNow, usePhoneTime } from '@/state/useNow';
 import type { SourceQuery } from '@/state/useSourceQuery';
 
 // Within these distances, the previous position's data still describes the phone's weather.
@@ -54,6 +54,7 @@ function usePendingRadarRetry({ errorCode, refetch }: SourceQuery<unknown>): voi
 
 export function useLocalForecast(location: Coordinates): LocalForecast {
   const now = useNow();
+  const phoneTime = usePhoneTime();
   const point = roundCoordinates(location);
   const forecastQuery = useNearbyQuery(FORECAST_SOURCE, point, FORECAST_RADIUS_KM);
   const minuteQuery = useNearbyQuery(MINUTE_FORECAST_SOURCE, point, MINUTE_FORECAST_RADIUS_KM);
@@ -64,7 +65,7 @@ export function useLocalForecast(location: Coordinates): LocalForecast {
   const forecast = data && selectRemainingForecast(data, now);
   const isStale = data && forecast && (errorCode !== undefined || now - Date.parse(data.updatedAt) > MAX_MODEL_AGE_MS);
   return {
-    nextHour: buildNextHour(minuteQuery.data, minuteQuery.errorCode, now),
+    nextHour: buildNextHour(minuteQuery.data, minuteQuery.errorCode, phoneTime),
     forecast,
     errorCode: data?.days.length === 0 ? 'forecast_unavailable' : errorCode,
     staleNote: isStale ? `Couldn’t update. Forecast from ${formatAge(data.updatedAt, now)}.` : undefined,

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { DEFAULT_ALERT_PREFS } from '@/core/alerts/alertPrefs';
+import { HOUR_MS } from '@/core/time';
 import type { FakeNotifications } from '@/dev/fakes/alerts';
 
 import { API_URL } from './support/addresses';
@@ -27,6 +28,16 @@ test('a warning travels from the feed over the WebSocket to the Alerts tab', asy
   await expect(page.getByRole('button', { name: /^Tornado Warning, .* unread/ })).toBeVisible();
   await expect.poll(() => sentFrames).toContainEqual(expect.stringContaining('alertIds'));
   expect(await listNotificationTitles(page)).toEqual(['Tornado Warning']);
+  await withdrawWarning();
+});
+
+test('a phone whose clock is three hours fast shows a warning as in effect', async ({ page, request }) => {
+  const withdrawWarning = await issueTornadoWarning(request, FAIR_WEATHER_COORDINATES);
+  await page.clock.setSystemTime(Date.now() + 3 * HOUR_MS);
+
+  await openApp(page, { path: '/alerts', coordinates: FAIR_WEATHER_COORDINATES });
+
+  await expect(page.getByText(/^Your location · In effect until/)).toBeVisible();
   await withdrawWarning();
 });
 

@@ -37,7 +37,7 @@ test('a phone whose clock is three hours fast shows a warning as in effect', asy
 
   await openApp(page, { path: '/alerts', coordinates: FAIR_WEATHER_COORDINATES });
 
-  await expect(page.getByText(/^Your location · In effect until/)).toBeVisible();
+  await expect(page.getByText(/^In effect until/)).toBeVisible();
   await withdrawWarning();
 });
 

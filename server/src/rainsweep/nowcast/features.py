@@ -63,7 +63,8 @@ class FeatureImages:
 
     def sample_features(self, target_xy: FloatArray, upstream_xy: FloatArray, system_xy: FloatArray) -> FloatArray:
         """Return [N, feature] from three arrays of positions [1, N, 2]."""
-        along_track_xy = [target_xy + factor * (upstream_xy - target_xy) for factor in ALONG_TRACK_FACTORS]
+        offset_xy = upstream_xy - target_xy
+        along_track_xy = [target_xy + factor * offset_xy for factor in ALONG_TRACK_FACTORS]
         samples = [
             self.sample_context(upstream_xy),
             *(sample_image(self.state[level], upstream_xy, level) for level in STATE_LEVELS),

@@ -23,15 +23,14 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Builds a style sheet for each colour scheme and returns a hook that selects the current one. */
+/** Returns a hook for the current colour scheme's style sheet, which is built on first use. */
 export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const stylesByScheme = {
-    light: StyleSheet.create(buildStyles(COLORS.light)),
-    dark: StyleSheet.create(buildStyles(COLORS.dark)),
-  };
+  const stylesByScheme: Partial<Record<ColorScheme, Styles>> = {};
+  const getStyles = (scheme: ColorScheme): Styles =>
+    (stylesByScheme[scheme] ??= StyleSheet.create(buildStyles(COLORS[scheme])));
   return function useStyles() {
-    return stylesByScheme[useTheme().scheme];
+    return getStyles(useTheme().scheme);
   };
 }

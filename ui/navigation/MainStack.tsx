@@ -13,6 +13,8 @@ import { useDeviceSync } from '@/state/useDeviceSync';
 import { useTheme } from '@/theme';
 import { SheetProvider } from '@/ui/common/SheetProvider';
 
+import { AssetGate } from './AssetGate';
+
 /** A component of its own, so that these hooks do not render the navigator again. */
 function ServerSync(): null {
   useDeviceSync();
@@ -31,10 +33,13 @@ export function MainStack(): ReactNode {
         <DeviceLocationProvider>
           <SelectedLocationProvider>
             <MainMapProvider>
-              <SheetProvider>
-                <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
-                <ServerSync />
-              </SheetProvider>
+              {/* Inside the providers, so that the location is read while the assets load. */}
+              <AssetGate>
+                <SheetProvider>
+                  <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+                  <ServerSync />
+                </SheetProvider>
+              </AssetGate>
             </MainMapProvider>
           </SelectedLocationProvider>
         </DeviceLocationProvider>

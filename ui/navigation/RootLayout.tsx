@@ -1,5 +1,4 @@
 import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -15,44 +14,52 @@ import { FONT_ASSETS, useTheme } from '@/theme';
 import { Toast } from '@/ui/common/Toast';
 import { OnboardingScreen } from '@/ui/onboarding/OnboardingScreen';
 
+import { AreAssetsLoadedContext, AssetGate } from './AssetGate';
 import { MainStack } from './MainStack';
 
 function RootContent(): ReactNode {
   const { scheme } = useTheme();
   const [hasCompletedOnboarding] = useStoredValue(HAS_COMPLETED_ONBOARDING);
-  useEffect(() => SplashScreen.hide(), []);
   return (
     <GestureHandlerRootView>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {hasCompletedOnboarding ? <MainStack /> : <OnboardingScreen />}
+      {hasCompletedOnboarding ? (
+        <MainStack />
+      ) : (
+        <AssetGate>
+          <OnboardingScreen />
+        </AssetGate>
+      )}
       <Toast />
     </GestureHandlerRootView>
   );
 }
 
-/** Keeps the splash screen up until the fonts, the stored state and the base map's files are ready. */
+/** Loads the stored state, the fonts and the base map's files in parallel. */
 export function RootLayout(): ReactNode {
   const { store, loadBasemap } = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const [startup, setStartup] = useState<{ basemap?: BasemapUrls; error?: unknown }>({});
+  const [basemap, setBasemap] = useState<BasemapUrls | null>(null);
+  const [isHydrated, setIsHydrated] = useState(false);
+  const [loadError, setLoadError] = useState<unknown>();
 
   useEffect(() => {
-    Promise.all([loadBasemap(), store.hydrate()]).then(
-      ([basemap]) => setStartup({ basemap }),
-      (error: unknown) => setStartup({ error }),
-    );
+    store.hydrate().then(() => setIsHydrated(true), setLoadError);
+    loadBasemap().then(setBasemap, setLoadError);
   }, [store, loadBasemap]);
 
-  const startupError = startup.error ?? fontError;
+  const startupError = loadError ?? fontError;
   if (startupError) throw startupError;
-  if (!startup.basemap || !areFontsLoaded) return null;
+  if (!isHydrated) return null;
   return (
-    <BasemapContext value={startup.basemap}>
-      <ToastProvider>
-        <ThemeProvider>
-          <RootContent />
-        </ThemeProvider>
-      </ToastProvider>
+    <BasemapContext value={basemap}>
+      <AreAssetsLoadedContext value={areFontsLoaded && basemap !== null}>
+        <ToastProvider>
+          <ThemeProvider>
+            <RootContent />
+          </ThemeProvider>
+        </ToastProvider>
+      </AreAssetsLoadedContext>
     </BasemapContext>
   );
 }

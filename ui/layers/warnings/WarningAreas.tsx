@@ -69,6 +69,8 @@ const WarningSource = memo(function WarningSource({
         beforeId={MAP_LEVELS.areas}
         paint={{
           'fill-color': COLOR,
+          // The outline covers the edge.
+          'fill-antialias': false,
           'fill-opacity': ['case', matchSignificance('warning'), 0.16 * fillOpacity, 0.11 * fillOpacity],
         }}
       />

@@ -32,10 +32,11 @@ function buildLineLayer(
 
 /** What is drawn below the radar. */
 export function buildGroundLayers(palette: MapPalette): LayerSpecification[] {
+  // Antialiasing a fill takes a second shader and pass. The coast covers the water's edge, and the urban edge is faint.
   const fill = { type: 'fill', source: BASEMAP_SOURCE_ID } as const;
   return [
     { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
-    { ...fill, id: 'urban', 'source-layer': 'urban', paint: { 'fill-color': palette.urban } },
+    { ...fill, id: 'urban', 'source-layer': 'urban', paint: { 'fill-color': palette.urban, 'fill-antialias': false } },
     buildLineLayer(palette, 'river', 'river', IS_VISIBLE_AT_ZOOM),
     buildLineLayer(palette, 'county', 'boundary', matchKind('county')),
     {
@@ -43,7 +44,7 @@ export function buildGroundLayers(palette: MapPalette): LayerSpecification[] {
       id: 'water',
       'source-layer': 'water',
       filter: IS_VISIBLE_AT_ZOOM,
-      paint: { 'fill-color': palette.water },
+      paint: { 'fill-color': palette.water, 'fill-antialias': false },
     },
     ...(['secondary', 'primary', 'motorway'] as const).map((kind) =>
       buildLineLayer(palette, kind, 'road', ['all', matchKind(kind), IS_VISIBLE_AT_ZOOM]),

@@ -1,31 +1,33 @@
 import { Asset } from 'expo-asset';
 import { addProtocol } from 'maplibre-gl';
-import { PMTiles, Protocol } from 'pmtiles';
 
 import archiveAsset from '@/assets/basemap/basemap.pmtiles';
 import type { BasemapUrls } from '@/core/basemap';
 import { GLYPH_ASSET_BY_PATH } from '@/platform/glyphAssets';
 
-async function downloadAsset(assetId: number): Promise<ArrayBuffer> {
-  return (await fetch(Asset.fromModule(assetId).uri)).arrayBuffer();
+import type { SendMapFileRequest } from './mapFiles/client';
+
+function getAssetUri(assetId: number): string {
+  return new URL(Asset.fromModule(assetId).uri, window.location.origin).href;
 }
 
-/** Holds the base map in memory, so that it works offline as the phone's bundled copy does. */
-export async function loadBasemap(): Promise<BasemapUrls> {
-  const archive = downloadAsset(archiveAsset);
-  const protocol = new Protocol();
-  protocol.add(
-    new PMTiles({
-      getKey: () => 'basemap',
-      getBytes: async (offset, length) => ({ data: (await archive).slice(offset, offset + length) }),
-    }),
+export function openBasemap(sendRequest: SendMapFileRequest): BasemapUrls {
+  const glyphUriByUrl = new Map(
+    Object.entries(GLYPH_ASSET_BY_PATH).map(([path, assetId]) => [`glyphs://${path}`, getAssetUri(assetId)]),
   );
-  addProtocol('pmtiles', protocol.tile);
+  sendRequest({
+    kind: 'openBasemap',
+    archiveUri: getAssetUri(archiveAsset),
+    glyphUris: [...glyphUriByUrl.values()],
+  }).catch(console.warn);
 
-  const glyphsByUrl = new Map(
-    Object.entries(GLYPH_ASSET_BY_PATH).map(([path, assetId]) => [`glyphs://${path}`, downloadAsset(assetId)]),
-  );
-  addProtocol('glyphs', async ({ url }) => ({ data: (await glyphsByUrl.get(url))?.slice(0) }));
+  addProtocol('pmtiles', async ({ url, type }) => ({
+    data: await sendRequest({ kind: 'readArchive', parameters: { url, type } }),
+  }));
+  addProtocol('glyphs', async ({ url }) => {
+    const uri = glyphUriByUrl.get(url);
+    return { data: uri && (await sendRequest({ kind: 'readAsset', uri })) };
+  });
 
   return { archiveUrl: 'pmtiles://basemap', glyphsUrlTemplate: 'glyphs://{fontstack}/{range}.pbf' };
 }

@@ -1,6 +1,7 @@
 import './textInputPolyfill';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { prewarm, setMaxParallelImageRequests } from 'maplibre-gl';
 
 import { createCoreServices } from '@/core/services';
 import { DEV_API_PORT, readDevConfig } from '@/dev/config';
@@ -11,13 +12,21 @@ import { getLocale } from '@/platform/locale';
 import { registerApp } from '@/ui/registerApp';
 
 import { createPreviewAlertServices } from './alerts';
-import { loadBasemap } from './basemap';
+import { openBasemap } from './basemap';
 import { subscribeToConnectivity } from './connectivity';
 import { createBrowserFileCache } from './fileCache';
 import { PREVIEW_MAP_COMPONENTS } from './map/components';
+import { startMapFileWorker } from './mapFiles/client';
 
 window.previewOptions ??= JSON.parse(sessionStorage.getItem('previewOptions') ?? '{}');
 window.previewMaps = [];
+
+// The default of 16 suits a network, and would spread a loop's local tiles over several frames.
+setMaxParallelImageRequests(128);
+// The map's workers start while React renders the first screen.
+prewarm();
+const sendMapFileRequest = startMapFileWorker();
+const basemap = openBasemap(sendMapFileRequest);
 
 const {
   apiUrl = `http://${window.location.hostname}:${DEV_API_PORT}`,
@@ -34,11 +43,11 @@ const core = createCoreServices({
   platform: 'ios',
   keyValueStorage: AsyncStorage,
   credentialStorage: createFakeCredentialStorage(AsyncStorage),
-  files: createBrowserFileCache(),
+  files: createBrowserFileCache(sendMapFileRequest),
   location,
   getLocale,
   getFontScale: () => window.previewOptions.fontScale ?? 1,
-  loadBasemap,
+  loadBasemap: async () => basemap,
   subscribeToConnectivity,
 });
 

@@ -1,5 +1,5 @@
 import type { AddLayerObject, LineLayerSpecification } from 'maplibre-gl';
-import { useEffect, useEffectEvent, type ComponentProps } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, type ComponentProps } from 'react';
 
 import type { MapComponents } from '@/state/mapComponents';
 
@@ -18,7 +18,9 @@ export function PreviewLayer({ beforeId, ...specification }: ComponentProps<MapC
     };
   }, [map, id, beforeId]);
 
-  useEffect(() => {
+  // As on the phone, a change reaches the map with React's commit.
+  useLayoutEffect(() => {
+    if (!map.getLayer(id)) return;
     Object.entries(paint ?? {}).forEach(([name, value]) => map.setPaintProperty(id, name, value));
     Object.entries(layout ?? {}).forEach(([name, value]) => map.setLayoutProperty(id, name, value));
     map.setFilter(id, filter);

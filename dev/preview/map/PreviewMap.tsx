@@ -27,11 +27,24 @@ function wrapEvent<Payload>(nativeEvent: Payload): NativeSyntheticEvent<Payload>
   return { nativeEvent } as NativeSyntheticEvent<Payload>;
 }
 
+/** Without a GPU, the main thread waits for each visible frame, and the first ones show only the background. */
+function hideUntilFirstTile(map: MapLibreMap): void {
+  const { style } = map.getCanvas();
+  style.visibility = 'hidden';
+  const subscription = map.on('sourcedata', ({ tile }) => {
+    if (!tile) return;
+    style.visibility = '';
+    subscription.unsubscribe();
+  });
+}
+
 function createMap(container: HTMLElement, getProps: () => Omit<MapProps, 'ref'>): MapLibreMap {
   const { mapStyle, dragPan } = getProps();
   const map = new MapLibreMap({
     container,
-    style: typeof mapStyle === 'string' ? JSON.parse(mapStyle) : mapStyle,
+    // After any change, maplibre-gl would redraw for 300 ms to transition its default sky and to fade labels.
+    style: { sky: {}, ...(typeof mapStyle === 'string' ? JSON.parse(mapStyle) : mapStyle) },
+    fadeDuration: 0,
     interactive: dragPan,
     attributionControl: false,
     dragRotate: false,
@@ -40,6 +53,7 @@ function createMap(container: HTMLElement, getProps: () => Omit<MapProps, 'ref'>
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
+  hideUntilFirstTile(map);
 
   map.on('moveend', ({ originalEvent }) => {
     const bounds = map.getBounds();

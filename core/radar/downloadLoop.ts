@@ -20,7 +20,7 @@ export interface LoopRequest {
   signal: AbortSignal;
 }
 
-/** Downloads the newest frame, then the coverage mask, then the older frames from newest to oldest. */
+/** Downloads the newest frame, then the older frames from newest to oldest, in parallel with the coverage mask. */
 export async function downloadLoop(radar: RadarServices, request: LoopRequest): Promise<void> {
   const { downloader, frameCache, coverageCache } = radar;
   const { index, tiles, hasCameraMoved, signal } = request;
@@ -32,9 +32,10 @@ export async function downloadLoop(radar: RadarServices, request: LoopRequest): 
 
   if (hasCameraMoved) await waitForDelay(HISTORY_IDLE_DELAY_MS, signal);
   const historyRequest = { ...newestRequest, reservedCount: hasCameraMoved ? RESERVED_REQUEST_COUNT : 0 };
-  await downloader.downloadFrame({ ...historyRequest, cache: coverageCache, frame: index.coverageMask });
+  const maskDownload = downloader.downloadFrame({ ...historyRequest, cache: coverageCache, frame: index.coverageMask });
   for (const frame of olderFrames) {
-    if (signal.aborted || failureCount >= MAX_CONSECUTIVE_FAILURES) return;
+    if (signal.aborted || failureCount >= MAX_CONSECUTIVE_FAILURES) break;
     failureCount = (await downloader.downloadFrame({ ...historyRequest, frame })) ? 0 : failureCount + 1;
   }
+  await maskDownload;
 }

@@ -1,16 +1,8 @@
-import {
-  createContext,
-  useMemo,
-  useSyncExternalStore,
-  type PropsWithChildren,
-  type ReactNode,
-  type RefObject,
-} from 'react';
+import { createContext, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
-import type { Viewport } from '@/core/geo/viewport';
-import { selectCachedLoop, type CachedFrame, type CachedLoop } from '@/core/radar/cachedFrames';
+import type { MapLoadStatus } from '@/core/mapLoadStatus';
+import type { CachedFrame } from '@/core/radar/cachedFrames';
 import type { ForecastFrame } from '@/core/radar/forecastFrames';
-import type { TileCache } from '@/core/radar/tileCache';
 import { buildTimelineSteps, selectLoopFrames, type TimelineStep } from '@/core/radar/timeline';
 import { SECOND_MS } from '@/core/time';
 import { useIsOnline, useIsScreenActive } from '@/state/activity';
@@ -21,6 +13,7 @@ import { useLayerPrefs } from '@/state/useLayerPrefs';
 import { useRequiredContext } from '@/state/useRequiredContext';
 import { useSustainedFlag } from '@/state/useSustainedFlag';
 
+import { useCachedLoop } from './useCachedLoop';
 import { useForecastFrames } from './useForecastFrames';
 import { useHasDrawnFrames } from './useHasDrawnFrames';
 import { useLoopDownload } from './useLoopDownload';
@@ -45,21 +38,12 @@ export interface RadarLoop {
 
 const RadarLoopContext = createContext<RadarLoop | null>(null);
 
-function useCachedLoop(cache: TileCache, viewport: Viewport | null): CachedLoop {
-  const tiles = useSyncExternalStore(cache.subscribe, cache.getTiles);
-  return useMemo(
-    () => (viewport ? selectCachedLoop(tiles, viewport) : { frames: [], isViewCached: false }),
-    [tiles, viewport],
-  );
-}
-
 interface RadarLoopProviderProps extends PropsWithChildren {
   isEnabled: boolean;
-  /** Whether the map's last frame was drawn before all its tiles had loaded. */
-  isLoadingTilesRef: RefObject<boolean>;
+  loadStatus: MapLoadStatus;
 }
 
-export function RadarLoopProvider({ isEnabled, isLoadingTilesRef, children }: RadarLoopProviderProps): ReactNode {
+export function RadarLoopProvider({ isEnabled, loadStatus, children }: RadarLoopProviderProps): ReactNode {
   const { frameCache, coverageCache } = useServices().radar;
   const [{ loopMinutes, isNextHourVisible }] = useLayerPrefs();
   const isActive = useIsScreenActive() && isEnabled;
@@ -77,9 +61,9 @@ export function RadarLoopProvider({ isEnabled, isLoadingTilesRef, children }: Ra
   const { frames: forecastFrames, errorCode: forecastErrorCode } = useForecastFrames(isEnabled && isNextHourVisible);
   const { readyFrames, mountedFrames } = usePreloadedFrames(
     [...selectLoopFrames(frames, loopMinutes), ...forecastFrames],
-    isLoadingTilesRef,
+    loadStatus,
   );
-  const coverageMask = usePreloadedFrames(useCachedLoop(coverageCache, viewport).frames.slice(-1), isLoadingTilesRef);
+  const coverageMask = usePreloadedFrames(useCachedLoop(coverageCache, viewport).frames.slice(-1), loadStatus);
   const steps = useMemo(
     () =>
       buildTimelineSteps(
@@ -90,7 +74,7 @@ export function RadarLoopProvider({ isEnabled, isLoadingTilesRef, children }: Ra
   );
 
   const latestTime = steps.find(({ kind }) => kind === 'latest')?.time;
-  const hasDrawnFrames = useHasDrawnFrames(latestTime !== undefined, isLoadingTilesRef);
+  const hasDrawnFrames = useHasDrawnFrames(latestTime !== undefined, loadStatus);
   const isBehind = isIndexLoading || !isViewCached || (latestTime ?? 0) < (newestFrameTime ?? Infinity);
   const isSlow = useSustainedFlag(isActive && isBehind, SLOW_PROVIDER_DELAY_MS);
   const isInterrupted = !isOnline || isIndexUnreachable || isSlow || (hasAttemptEnded && !isViewCached);

@@ -12,6 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { findStepIndex, getStepDurationMs, STEP_DURATION_MS, type TimelineStep } from '@/core/radar/timeline';
 import { useIsScreenActive } from '@/state/activity';
 import { useRequiredContext } from '@/state/useRequiredContext';
+import { useSustainedFlag } from '@/state/useSustainedFlag';
 
 import { useRadarLoop } from './radarLoop';
 
@@ -39,15 +40,25 @@ export function RadarPlaybackProvider({ children }: PropsWithChildren): ReactNod
   const [position, setPosition] = useState<number | null>();
   const stepIndex = findStepIndex(steps, position ?? null);
 
-  const isAnimating = isPlaying && isScreenActive && steps.length > 1;
+  const hasLoop = steps.length > 1;
+  const isAnimating = isPlaying && isScreenActive && hasLoop;
   // The map opens on the latest frame, whose hold would delay the first movement.
   const stepDurationMs = position === undefined ? STEP_DURATION_MS : getStepDurationMs(steps, stepIndex);
-  const advanceStep = useEffectEvent(() => setPosition(getPosition(steps[(stepIndex + 1) % steps.length])));
+  const nextPosition = getPosition(steps[(stepIndex + 1) % steps.length]);
+  const advanceStep = useEffectEvent(() => setPosition(nextPosition));
   useEffect(() => {
     if (!isAnimating) return;
     const timer = setInterval(() => advanceStep(), stepDurationMs);
     return () => clearInterval(timer);
   }, [isAnimating, stepDurationMs]);
+
+  // When the second frame arrives after a step's duration, the first step is already due.
+  const [hasLoopStarted, setHasLoopStarted] = useState(false);
+  const isFirstStepDue = useSustainedFlag(steps.length > 0 && !hasLoopStarted, STEP_DURATION_MS);
+  if (hasLoop && !hasLoopStarted) {
+    setHasLoopStarted(true);
+    if (isAnimating && isFirstStepDue) setPosition(nextPosition);
+  }
 
   const step = steps[stepIndex];
   const playback = useMemo(() => {

@@ -1,8 +1,12 @@
-import { useEffect, useMemo, useState, type RefObject } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+
+import type { MapLoadStatus } from '@/core/mapLoadStatus';
 
 // MapLibre has no load event per source, so the wait is repeated while the map as a whole is loading.
 export const PRELOAD_DURATION_MS = 300;
 const MAX_WAIT_COUNT = 8;
+// An earlier report can describe the map before the new sources reached it.
+export const MIN_LOAD_DURATION_MS = 100;
 
 export interface PreloadedFrames<Frame> {
   /** Mounted long enough to be drawn. */
@@ -15,10 +19,14 @@ function haveSameIds(first: { id: string }[], second: { id: string }[]): boolean
   return first.length === second.length && first.every(({ id }, index) => id === second[index]?.id);
 }
 
+function includesFrames(frames: { id: string }[], subset: { id: string }[]): boolean {
+  return subset.every(({ id }) => frames.some((frame) => frame.id === id));
+}
+
 /** Mounts new frames before they are shown, and keeps the old ones until then, so that the radar never blinks. */
 export function usePreloadedFrames<Frame extends { id: string }>(
   frames: Frame[],
-  isLoadingTilesRef: RefObject<boolean>,
+  loadStatus: MapLoadStatus,
 ): PreloadedFrames<Frame> {
   const [{ readyFrames, pendingFrames }, setState] = useState<{ readyFrames: Frame[]; pendingFrames?: Frame[] }>({
     readyFrames: frames,
@@ -33,10 +41,19 @@ export function usePreloadedFrames<Frame extends { id: string }>(
     let waitCount = 0;
     const timer = setInterval(() => {
       waitCount++;
-      if (!isLoadingTilesRef.current || waitCount >= MAX_WAIT_COUNT) setState({ readyFrames: pendingFrames });
+      if (!loadStatus.isLoading || waitCount >= MAX_WAIT_COUNT) setState({ readyFrames: pendingFrames });
     }, PRELOAD_DURATION_MS);
     return () => clearInterval(timer);
-  }, [pendingFrames, isLoadingTilesRef]);
+  }, [pendingFrames, loadStatus]);
+
+  // Frames that replace none join the loop as soon as the map has loaded them.
+  useEffect(() => {
+    if (!pendingFrames || !includesFrames(pendingFrames, readyFrames)) return;
+    const mountTime = performance.now();
+    return loadStatus.subscribeToLoad(() => {
+      if (performance.now() - mountTime >= MIN_LOAD_DURATION_MS) setState({ readyFrames: pendingFrames });
+    });
+  }, [pendingFrames, readyFrames, loadStatus]);
 
   return useMemo(() => {
     const frameById = new Map([...readyFrames, ...(pendingFrames ?? [])].map((frame) => [frame.id, frame]));

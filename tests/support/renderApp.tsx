@@ -17,6 +17,8 @@ interface AppOptions {
   services?: FakeServices;
   layerPrefs?: Partial<LayerPrefs>;
   isFirstRun?: boolean;
+  /** The map has not yet drawn a frame with all its tiles. */
+  isMapLoading?: boolean;
 }
 
 /** Advances the fake clock and renders the results. Without an argument, it only settles pending work. */
@@ -26,11 +28,12 @@ export async function advanceTime(durationMs = 0) {
 }
 
 /** Sends the layout and load events that make each map on screen mount its sources. */
-export async function loadMaps() {
+export async function loadMaps(isMapLoading = false) {
+  const frameEventName = isMapLoading ? 'didFinishRenderingFrame' : 'didFinishRenderingFrameFully';
   screen.queryAllByTestId('weather-map').forEach((view) => fireEvent(view, 'layout', SCREEN_LAYOUT));
   screen.queryAllByTestId('map-view').forEach((view) => fireEvent(view, 'layout', SCREEN_LAYOUT));
   screen.queryAllByTestId('map').forEach((view) => fireEvent(view, 'didFinishLoadingStyle'));
-  screen.queryAllByTestId('map').forEach((view) => fireEvent(view, 'didFinishRenderingFrameFully'));
+  screen.queryAllByTestId('map').forEach((view) => fireEvent(view, frameEventName));
   await advanceTime();
 }
 
@@ -40,6 +43,7 @@ export async function renderApp({
   services = createFakeServices(),
   layerPrefs,
   isFirstRun,
+  isMapLoading,
 }: AppOptions = {}) {
   await services.store.hydrate();
   await services.store.setValue(HAS_COMPLETED_ONBOARDING, !isFirstRun);
@@ -51,7 +55,7 @@ export async function renderApp({
   });
   jest.setSystemTime(START_TIME);
   await advanceTime();
-  await loadMaps();
+  await loadMaps(isMapLoading);
   return services;
 }
 

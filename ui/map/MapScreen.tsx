@@ -1,19 +1,22 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Coordinates } from '@/core/geo/coordinates';
+import { MapLoadStatus } from '@/core/mapLoadStatus';
 import { useDeviceLocation } from '@/state/location/deviceLocation';
 import { useMainMap } from '@/state/mainMap';
 import { RadarLoopProvider } from '@/state/radar/radarLoop';
 import { RadarPlaybackProvider } from '@/state/radar/radarPlayback';
 import { useSustainedFlag } from '@/state/useSustainedFlag';
 import { FeatureSheet } from '@/ui/layers/FeatureSheet';
-import { MapLayers } from '@/ui/layers/MapLayers';
+import { MapLayer } from '@/ui/layers/MapLayer';
 import { RADAR_LAYER } from '@/ui/layers/radar/layer';
+import { useEnabledLayers } from '@/ui/layers/useEnabledLayers';
 import { useLayerSettings } from '@/ui/layers/useLayerSettings';
 import { DroppedPinSheet } from '@/ui/places/DroppedPinSheet';
 import { PlaceMarkers } from '@/ui/places/PlaceMarkers';
 
+import { DeferredMapContent } from './DeferredMapContent';
 import { LocationMarkers } from './LocationMarkers';
 import { MapOverlay } from './MapOverlay';
 import type { MapPress } from './mapPress';
@@ -26,29 +29,33 @@ const FIX_GRACE_PERIOD_MS = 500;
 export function MapScreen(): ReactNode {
   const { target, overrideTarget, setViewport } = useMainMap();
   const { isEnabled: isRadarEnabled } = useLayerSettings(RADAR_LAYER);
+  const otherLayers = useEnabledLayers().filter((layer) => layer !== RADAR_LAYER);
   const [press, setPress] = useState<MapPress | null>(null);
   const [droppedPin, setDroppedPin] = useState<Coordinates | null>(null);
-  const isLoadingTilesRef = useRef(true);
+  const [loadStatus] = useState(() => new MapLoadStatus());
   const isLocating = useDeviceLocation().status === 'locating';
   const isFixSlow = useSustainedFlag(isLocating, FIX_GRACE_PERIOD_MS);
 
   return (
     <View style={styles.screen}>
-      <RadarLoopProvider isEnabled={isRadarEnabled} isLoadingTilesRef={isLoadingTilesRef}>
+      <RadarLoopProvider isEnabled={isRadarEnabled} loadStatus={loadStatus}>
         <RadarPlaybackProvider>
           <WeatherMap
             target={isLocating && !isFixSlow ? null : target}
             onViewportChange={setViewport}
             onUserMove={() => overrideTarget(target)}
-            onRenderFrame={(isLoadingTiles) => {
-              isLoadingTilesRef.current = isLoadingTiles;
-            }}
+            onRenderFrame={loadStatus.reportFrame}
             onPress={setPress}
             onLongPress={setDroppedPin}
           >
-            <MapLayers />
-            <PlaceMarkers />
-            <LocationMarkers />
+            {isRadarEnabled && <MapLayer layer={RADAR_LAYER} />}
+            <DeferredMapContent loadStatus={loadStatus}>
+              {otherLayers.map((layer) => (
+                <MapLayer key={layer.id} layer={layer} />
+              ))}
+              <PlaceMarkers />
+              <LocationMarkers />
+            </DeferredMapContent>
           </WeatherMap>
           <StatusBarScrim />
           <MapOverlay isRadarEnabled={isRadarEnabled} />

@@ -2,7 +2,7 @@ import { downloadLoop, HISTORY_IDLE_DELAY_MS } from '@/core/radar/downloadLoop';
 import { selectTiles } from '@/core/radar/tiles';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import { createFakeCoreServices, type FakeCoreServices } from '@/dev/fakes/coreServices';
-import { buildPngBody, listFrameTimes, RADAR_TILE_ROUTE } from '@/dev/fakes/radarProvider';
+import { buildPngBody, COVERAGE_TILE_ROUTE, listFrameTimes, RADAR_TILE_ROUTE } from '@/dev/fakes/radarProvider';
 
 // Moving by two tiles keeps the number of tiles in view at six.
 const PAN_DEGREES = 5.625;
@@ -42,6 +42,14 @@ it('downloads the newest frame first', async () => {
   await startDownload();
 
   expect(listCachedTimes()).toEqual(listFrameTimes(Date.now()).reverse());
+});
+
+it('does not make older frames wait for the coverage mask', async () => {
+  services.http.setHandler(COVERAGE_TILE_ROUTE, () => new Promise(() => {}));
+
+  await startDownload();
+
+  expect(listCachedTimes()).toHaveLength(13);
 });
 
 it('downloads only the new frame ten minutes later', async () => {

@@ -1,15 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 
 import type { LayerDefinition } from './layerDefinition';
-import { useEnabledLayers } from './useEnabledLayers';
 import { useLayerSettings } from './useLayerSettings';
 
-function MapLayer({ layer }: { layer: LayerDefinition }): ReactNode {
+export function MapLayer({ layer }: { layer: LayerDefinition }): ReactNode {
   const { opacity } = useLayerSettings(layer);
   // Rendering a GeoJSON source serializes its data, so a change to the screen or another layer must not reach it.
   return useMemo(() => <layer.MapContent opacity={opacity} />, [layer, opacity]);
-}
-
-export function MapLayers(): ReactNode {
-  return useEnabledLayers().map((layer) => <MapLayer key={layer.id} layer={layer} />);
 }

@@ -4,7 +4,7 @@ import { waitForDelay } from '@/core/waitForDelay';
 import type { RadarIndex } from './provider';
 import type { RadarServices } from './services';
 import type { Tile } from './tiles';
-import { selectLoopFrames } from './timeline';
+import { MIN_PLAYABLE_FRAME_COUNT, selectLoopFrames } from './timeline';
 
 // After a camera move, older frames wait for the camera to rest and leave requests for the next moves.
 export const HISTORY_IDLE_DELAY_MS = 2 * SECOND_MS;
@@ -20,15 +20,18 @@ export interface LoopRequest {
   signal: AbortSignal;
 }
 
-/** Downloads the newest frame, then the older frames from newest to oldest, in parallel with the coverage mask. */
+/** Downloads the frames from newest to oldest. The coverage mask downloads beside the older ones. */
 export async function downloadLoop(radar: RadarServices, request: LoopRequest): Promise<void> {
   const { downloader, frameCache, coverageCache } = radar;
   const { index, tiles, hasCameraMoved, signal } = request;
-  const [newestFrame, ...olderFrames] = selectLoopFrames(index.frames, request.loopMinutes).reverse();
-  if (!newestFrame) return;
+  const olderFrames = selectLoopFrames(index.frames, request.loopMinutes).reverse();
+  // At launch, playback then starts after one round trip.
+  const newestFrames = olderFrames.splice(0, hasCameraMoved ? 1 : MIN_PLAYABLE_FRAME_COUNT);
+  if (newestFrames.length === 0) return;
 
-  const newestRequest = { cache: frameCache, frame: newestFrame, tiles, reservedCount: 0, signal };
-  let failureCount = (await downloader.downloadFrame(newestRequest)) ? 0 : 1;
+  const newestRequest = { cache: frameCache, tiles, reservedCount: 0, signal };
+  const results = await Promise.all(newestFrames.map((frame) => downloader.downloadFrame({ ...newestRequest, frame })));
+  let failureCount = results.filter((hasSucceeded) => !hasSucceeded).length;
 
   if (hasCameraMoved) await waitForDelay(HISTORY_IDLE_DELAY_MS, signal);
   const historyRequest = { ...newestRequest, reservedCount: hasCameraMoved ? RESERVED_REQUEST_COUNT : 0 };

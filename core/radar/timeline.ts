@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 
 export const STEP_INTERVAL_MS = 5 * MINUTE_MS;
+export const MIN_PLAYABLE_FRAME_COUNT = 2;
 export const STEP_DURATION_MS = SECOND_MS / 4;
 export const HOLD_DURATION_MS = SECOND_MS;
 const MAX_FRAME_AGE_MS = 20 * MINUTE_MS;

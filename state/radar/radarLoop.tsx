@@ -3,7 +3,12 @@ import { createContext, useMemo, type PropsWithChildren, type ReactNode } from '
 import type { MapLoadStatus } from '@/core/mapLoadStatus';
 import type { CachedFrame } from '@/core/radar/cachedFrames';
 import type { ForecastFrame } from '@/core/radar/forecastFrames';
-import { buildTimelineSteps, selectLoopFrames, type TimelineStep } from '@/core/radar/timeline';
+import {
+  buildTimelineSteps,
+  MIN_PLAYABLE_FRAME_COUNT,
+  selectLoopFrames,
+  type TimelineStep,
+} from '@/core/radar/timeline';
 import { SECOND_MS } from '@/core/time';
 import { useIsOnline, useIsScreenActive } from '@/state/activity';
 import { useDeviceLocation } from '@/state/location/deviceLocation';
@@ -57,7 +62,8 @@ export function RadarLoopProvider({ isEnabled, loadStatus, children }: RadarLoop
     downloadMinutes,
     isActive,
   );
-  const { frames, isViewCached } = useCachedLoop(frameCache, viewport);
+  const firstFrameCount = downloadMinutes > 0 ? MIN_PLAYABLE_FRAME_COUNT : 1;
+  const { frames, isViewCached } = useCachedLoop(frameCache, viewport, firstFrameCount);
   const { frames: forecastFrames, errorCode: forecastErrorCode } = useForecastFrames(isEnabled && isNextHourVisible);
   const { readyFrames, mountedFrames } = usePreloadedFrames(
     [...selectLoopFrames(frames, loopMinutes), ...forecastFrames],

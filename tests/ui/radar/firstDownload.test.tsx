@@ -4,7 +4,7 @@ import { STEP_DURATION_MS } from '@/core/radar/timeline';
 import type { FakeResponse } from '@/dev/fakes/http';
 import { buildPngBody, buildRadarIndexBody, listFrameTimes, RADAR_INDEX_ROUTE } from '@/dev/fakes/radarProvider';
 import { createFakeServices } from '@/dev/fakes/services';
-import { PARTIAL_FRAME_DELAY_MS } from '@/state/radar/useCachedLoop';
+import { FIRST_FRAMES_TIMEOUT_MS } from '@/state/radar/useCachedLoop';
 import { MIN_LOAD_DURATION_MS } from '@/state/radar/usePreloadedFrames';
 import { listNativeProps } from '@/tests/support/nativeMap';
 import { advanceTime, pressControl, renderApp, START_TIME } from '@/tests/support/renderApp';
@@ -30,6 +30,13 @@ async function renderWithPendingTiles(route: RegExp) {
   };
 }
 
+/** Returns a function that sends the second frame. */
+async function renderWithOneFrame() {
+  const sendTiles = await renderWithPendingTiles(OLDER_FRAME_ROUTE);
+  await advanceTime(FIRST_FRAMES_TIMEOUT_MS);
+  return sendTiles;
+}
+
 async function reportMapLoad(durationMs: number) {
   fireEvent(screen.getByTestId('map'), 'didFinishRenderingFrame');
   await advanceTime(durationMs);
@@ -44,16 +51,26 @@ it('mounts no partial frame when the last tile follows shortly', async () => {
   expect(listRadarSources().map(({ id }) => id.includes('29.48'))).toEqual([true, true]);
 });
 
-it('shows a partial frame when the last tile is slow', async () => {
+it('shows partial frames when the last tile is slow', async () => {
   await renderWithPendingTiles(SINGLE_TILE_ROUTE);
 
-  await advanceTime(PARTIAL_FRAME_DELAY_MS);
+  await advanceTime(FIRST_FRAMES_TIMEOUT_MS);
 
-  expect(listRadarSources()).toHaveLength(1);
+  expect(listRadarSources()).toHaveLength(2);
+});
+
+it('moves without waiting for the base map when the second frame follows shortly', async () => {
+  const sendTiles = await renderWithPendingTiles(OLDER_FRAME_ROUTE);
+  fireEvent(screen.getByTestId('map'), 'didFinishRenderingFrame');
+
+  await sendTiles();
+  await advanceTime(STEP_DURATION_MS);
+
+  expect(getSlider()).toHaveAccessibilityValue({ now: 1, max: 3 });
 });
 
 it('moves as soon as the map has loaded a late second frame', async () => {
-  const sendTiles = await renderWithPendingTiles(OLDER_FRAME_ROUTE);
+  const sendTiles = await renderWithOneFrame();
   await advanceTime(STEP_DURATION_MS);
 
   await sendTiles();
@@ -63,7 +80,7 @@ it('moves as soon as the map has loaded a late second frame', async () => {
 });
 
 it('shows the first frame for a whole step when the second is early', async () => {
-  const sendTiles = await renderWithPendingTiles(OLDER_FRAME_ROUTE);
+  const sendTiles = await renderWithOneFrame();
 
   await sendTiles();
   await reportMapLoad(MIN_LOAD_DURATION_MS);
@@ -72,7 +89,7 @@ it('shows the first frame for a whole step when the second is early', async () =
 });
 
 it('stays paused when a late second frame has loaded', async () => {
-  const sendTiles = await renderWithPendingTiles(OLDER_FRAME_ROUTE);
+  const sendTiles = await renderWithOneFrame();
   await pressControl('button', 'Pause radar');
   await advanceTime(STEP_DURATION_MS);
 
@@ -83,7 +100,7 @@ it('stays paused when a late second frame has loaded', async () => {
 });
 
 it('ignores a load that the map reports before it can have received the frame', async () => {
-  const sendTiles = await renderWithPendingTiles(OLDER_FRAME_ROUTE);
+  const sendTiles = await renderWithOneFrame();
 
   await sendTiles();
   await reportMapLoad(0);

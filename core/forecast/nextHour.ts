@@ -36,7 +36,7 @@ const UNAVAILABLE_TEXT_BY_ERROR_CODE: Record<string, Omit<UnavailableNextHour, '
   radar_stale: {
     reason: 'delayed',
     label: 'Next hour unavailable',
-    detail: 'Radar is delayed. The forecast returns with the next scan.',
+    detail: 'Radar is delayed here. The forecast returns when radar reports again.',
   },
   radar_pending: {
     reason: 'pending',

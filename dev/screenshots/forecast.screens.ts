@@ -61,6 +61,14 @@ test('forecast outside radar coverage', async ({ page }) => {
   await captureScreen(page, 'forecast-no-coverage');
 });
 
+test('forecast with delayed radar', async ({ page }) => {
+  const json = { code: 'radar_stale', message: 'The radar at this location has stopped reporting.' };
+  await page.route(MINUTE_FORECAST_URL, (route) => route.fulfill({ status: 503, json }));
+  await openApp(page, { path });
+  await expect(page.getByText(/Radar is delayed/)).toBeVisible();
+  await captureScreen(page, 'forecast-radar-delayed');
+});
+
 test('forecast that is stale', async ({ page }) => {
   await page.clock.install();
   await stubNextHour(page, 'starting');

@@ -14,9 +14,9 @@ export function useCachedLoop(cache: TileCache, viewport: Viewport | null, first
   const tiles = useSyncExternalStore(cache.subscribe, cache.getTiles);
   const loop = useMemo(() => (viewport ? selectCachedLoop(tiles, viewport) : EMPTY_LOOP), [tiles, viewport]);
 
-  const [hasFirstFrame, setHasFirstFrame] = useState(false);
-  const hasTimedOut = useSustainedFlag(!hasFirstFrame && loop.frames.length > 0, FIRST_FRAMES_TIMEOUT_MS);
+  const [hasFirstFrames, setHasFirstFrames] = useState(false);
+  const hasTimedOut = useSustainedFlag(!hasFirstFrames && loop.frames.length > 0, FIRST_FRAMES_TIMEOUT_MS);
   const isComplete = loop.isViewCached && loop.frames.length >= firstFrameCount;
-  if (!hasFirstFrame && (isComplete || hasTimedOut)) setHasFirstFrame(true);
-  return hasFirstFrame ? loop : EMPTY_LOOP;
+  if (!hasFirstFrames && (isComplete || hasTimedOut)) setHasFirstFrames(true);
+  return hasFirstFrames ? loop : EMPTY_LOOP;
 }

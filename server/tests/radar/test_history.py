@@ -12,7 +12,7 @@ def test_history_is_four_frames_ten_minutes_apart(interval_minutes):
     assert select_minutes(range(120, 0, -interval_minutes)) == [90, 100, 110, 120]
 
 
-def test_history_skips_one_missing_frame():
+def test_history_spans_one_missing_frame():
     assert select_minutes([120, 100, 90, 80, 70]) == [80, 90, 100, 120]
 
 

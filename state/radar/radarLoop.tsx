@@ -14,6 +14,7 @@ import { useIsOnline, useIsScreenActive } from '@/state/activity';
 import { useDeviceLocation } from '@/state/location/deviceLocation';
 import { useMapViewport } from '@/state/mainMap';
 import { useServices } from '@/state/services';
+import { useIsFirstMapLoad } from '@/state/useIsFirstMapLoad';
 import { useLayerPrefs } from '@/state/useLayerPrefs';
 import { useRequiredContext } from '@/state/useRequiredContext';
 import { useSustainedFlag } from '@/state/useSustainedFlag';
@@ -65,10 +66,12 @@ export function RadarLoopProvider({ isEnabled, loadStatus, children }: RadarLoop
   const firstFrameCount = downloadMinutes > 0 ? MIN_PLAYABLE_FRAME_COUNT : 1;
   const { frames, isViewCached } = useCachedLoop(frameCache, viewport, firstFrameCount);
   const { frames: forecastFrames, errorCode: forecastErrorCode } = useForecastFrames(isEnabled && isNextHourVisible);
-  const { readyFrames, mountedFrames } = usePreloadedFrames(
-    [...selectLoopFrames(frames, loopMinutes), ...forecastFrames],
-    loadStatus,
-  );
+  const observedFrames = selectLoopFrames(frames, loopMinutes);
+  // Decoding a whole cached loop at launch would delay its newest frame.
+  const requestedFrames = useIsFirstMapLoad(loadStatus)
+    ? observedFrames.slice(-MIN_PLAYABLE_FRAME_COUNT)
+    : [...observedFrames, ...forecastFrames];
+  const { readyFrames, mountedFrames } = usePreloadedFrames(requestedFrames, loadStatus);
   const coverageMask = usePreloadedFrames(useCachedLoop(coverageCache, viewport).frames.slice(-1), loadStatus);
   const steps = useMemo(
     () =>

@@ -8,6 +8,7 @@ import { MAX_TILE_ZOOM } from '@/core/radar/tiles';
 import { useSelectedLocation } from './location/selectedLocation';
 import { useLayerPrefs } from './useLayerPrefs';
 import { useRequiredContext } from './useRequiredContext';
+import { useResetOnResume } from './useResetOnResume';
 
 const WORLD_VIEW: CameraTarget = { center: { lat: 25, lon: -50 }, zoom: MIN_ZOOM };
 
@@ -22,9 +23,10 @@ const MainMapContext = createContext<MainMap | null>(null);
 const ViewportContext = createContext<Viewport | null>(null);
 
 export function MainMapProvider({ children }: PropsWithChildren): ReactNode {
-  const { location, selectionCount } = useSelectedLocation();
+  const { location, selectionCount, selectDeviceLocation } = useSelectedLocation();
   const [override, setOverride] = useState<{ target: CameraTarget; selectionCount: number }>();
   const [viewport, setViewport] = useState<Viewport | null>(null);
+  useResetOnResume(selectDeviceLocation);
 
   // The map opens at the zoom where radar tiles are sharpest.
   const locationTarget = useMemo(

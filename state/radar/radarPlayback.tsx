@@ -12,6 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { findStepIndex, getStepDurationMs, STEP_DURATION_MS, type TimelineStep } from '@/core/radar/timeline';
 import { useIsScreenActive } from '@/state/activity';
 import { useRequiredContext } from '@/state/useRequiredContext';
+import { useResetOnResume } from '@/state/useResetOnResume';
 import { useSustainedFlag } from '@/state/useSustainedFlag';
 
 import { useRadarLoop } from './radarLoop';
@@ -36,9 +37,14 @@ function getPosition(step: TimelineStep | undefined): number | null {
 export function RadarPlaybackProvider({ children }: PropsWithChildren): ReactNode {
   const { steps } = useRadarLoop();
   const isScreenActive = useIsScreenActive();
-  const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
+  const isAutoplayEnabled = !useReducedMotion();
+  const [isPlaying, setIsPlaying] = useState(isAutoplayEnabled);
   const [position, setPosition] = useState<number | null>();
   const stepIndex = findStepIndex(steps, position ?? null);
+  useResetOnResume(() => {
+    setIsPlaying(isAutoplayEnabled);
+    setPosition(undefined);
+  });
 
   const hasLoop = steps.length > 1;
   const isAnimating = isPlaying && isScreenActive && hasLoop;

@@ -6,7 +6,7 @@ import { recountSummary, type SummaryText } from './summaryText';
 
 const DELAYED_RADAR_AGE_MINUTES = 20;
 // The server gives no forecast from older radar either.
-const MAX_RADAR_AGE_MINUTES = 30;
+export const MAX_RADAR_AGE_MINUTES = 30;
 
 export interface KnownNextHour extends SummaryText {
   isSnow: boolean;

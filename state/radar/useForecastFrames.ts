@@ -1,11 +1,14 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 
 import { getErrorCode } from '@/core/api/errors';
+import { MAX_RADAR_AGE_MINUTES } from '@/core/forecast/nextHour';
 import { roundCoordinates } from '@/core/geo/coordinates';
 import { downloadForecastFrames, FUTURE_RADAR_SOURCE, type ForecastFrame } from '@/core/radar/forecastFrames';
+import { MINUTE_MS } from '@/core/time';
 import { useIsScreenActive } from '@/state/activity';
 import { useSelectedLocation } from '@/state/location/selectedLocation';
 import { useServices } from '@/state/services';
+import { useNow } from '@/state/useNow';
 import { useSourceQuery } from '@/state/useSourceQuery';
 
 export interface ForecastFrames {
@@ -17,11 +20,14 @@ export interface ForecastFrames {
 export function useForecastFrames(isEnabled: boolean): ForecastFrames {
   const services = useServices();
   const { location } = useSelectedLocation();
-  const { data: futureRadar, errorCode } = useSourceQuery(
+  const now = useNow();
+  const { data, errorCode } = useSourceQuery(
     FUTURE_RADAR_SOURCE,
     roundCoordinates(location ?? { lat: 0, lon: 0 }),
     isEnabled && location !== null,
   );
+  const isExpired = data && now - Date.parse(data.updatedAt) > MAX_RADAR_AGE_MINUTES * MINUTE_MS;
+  const futureRadar = isExpired ? undefined : data;
 
   const { data: frames = [], error: downloadError } = useQuery({
     queryKey: ['forecastFrames', futureRadar],

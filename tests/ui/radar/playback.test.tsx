@@ -147,3 +147,18 @@ it('says when the next hour is unavailable', async () => {
 
   expect(screen.getByText('Future radar unavailable')).toBeOnTheScreen();
 });
+
+it('drops a next hour that is too old when it cannot be refreshed', async () => {
+  const { sourceLoader, http } = await renderApp();
+  sourceLoader.setData(FUTURE_RADAR_SOURCE, buildFutureRadar(START_TIME - 29 * MINUTE_MS));
+  http.setHandler(FUTURE_IMAGE_ROUTE, () => ({ data: buildPngBody() }));
+  await pressControl('switch', 'Next hour');
+  await advanceTime(SECOND_MS);
+
+  sourceLoader.setFailure(FUTURE_RADAR_SOURCE);
+  await advanceTime(2 * MINUTE_MS);
+  await advanceTime(PRELOAD_DURATION_MS);
+
+  expect(listNativeProps('MLRNImageSource')).toEqual([]);
+  expect(screen.getByText('Future radar unavailable')).toBeOnTheScreen();
+});

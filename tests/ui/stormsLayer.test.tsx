@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
+import { writeCachedData } from '@/core/sources/sourceCache';
 import { PREMIUM_STORM_SOURCE } from '@/core/storms/sources';
-import { EMPTY_STORMS } from '@/dev/fakes/records/storms';
+import { EMPTY_STORMS, FIXED_PREMIUM_STORM } from '@/dev/fakes/records/storms';
 import { getSourceFeatures } from '@/tests/support/nativeMap';
 import { grantPremium } from '@/tests/support/premium';
 import { pressControl, renderApp } from '@/tests/support/renderApp';
@@ -35,6 +36,29 @@ it('lets a premium user switch the cone off', async () => {
   await pressControl('switch', 'Forecast cone');
 
   expect(isConeDrawn()).toBe(false);
+});
+
+it('says when only the forecast cannot be loaded', async () => {
+  const services = await grantPremium(createStormServices());
+  services.sourceLoader.setFailure(PREMIUM_STORM_SOURCE);
+
+  await renderStorms(services);
+
+  expect(screen.getByText('Couldn’t update Marlow’s forecast')).toBeOnTheScreen();
+});
+
+it.each([
+  ['2026-07-27T21:00:00Z', true],
+  ['2026-07-27T18:00:00Z', false],
+])('draws a cached cone only within 12 hours of the current advisory (%s)', async (updatedAt, expected) => {
+  const services = await grantPremium(createStormServices());
+  const params = { stormId: FIXED_PREMIUM_STORM.id };
+  await writeCachedData(services.files, PREMIUM_STORM_SOURCE, params, { ...FIXED_PREMIUM_STORM, updatedAt });
+  services.sourceLoader.setFailure(PREMIUM_STORM_SOURCE);
+
+  await renderStorms(services);
+
+  expect(isConeDrawn()).toBe(expected);
 });
 
 it('opens a storm from the Layers sheet', async () => {

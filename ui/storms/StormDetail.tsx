@@ -20,7 +20,7 @@ import { StormStats } from './StormStats';
 
 export function StormDetail({ storm }: { storm: StormSummary }): ReactNode {
   const { data, errorCode, refetch } = useStormsQuery();
-  const forecastQuery = usePremiumStormQuery(storm.id);
+  const forecastQuery = usePremiumStormQuery(storm);
   const { premium } = useEntitlement();
   const now = useNow();
   const refreshStorm = (): Promise<unknown> => Promise.all([refetch(), premium && forecastQuery.refetch()]);

@@ -1,5 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 
+import type { StormSummary } from '@/core/api/generated';
 import { listActiveStorms } from '@/core/storms/activeStorms';
 import { IS_FORECAST_CONE_VISIBLE } from '@/core/storms/preferences';
 import { usePremiumStormQuery, useStormsQuery } from '@/state/storms/stormQueries';
@@ -11,10 +12,10 @@ import { StormForecastLayers } from './StormForecastLayers';
 import { StormImages } from './StormImages';
 import { StormTrackLayers } from './StormTrackLayers';
 
-function PremiumForecast({ stormId, opacity }: MapContentProps & { stormId: string }): ReactNode {
-  const { data } = usePremiumStormQuery(stormId);
+function PremiumForecast({ storm, opacity }: MapContentProps & { storm: StormSummary }): ReactNode {
+  const { data } = usePremiumStormQuery(storm);
   // A renumbered storm answers under its new id, which would duplicate a source id.
-  return data?.id === stormId && <StormForecastLayers storm={data} opacity={opacity} />;
+  return data?.id === storm.id && <StormForecastLayers storm={data} opacity={opacity} />;
 }
 
 export function StormsMapContent({ opacity }: MapContentProps): ReactNode {
@@ -26,7 +27,7 @@ export function StormsMapContent({ opacity }: MapContentProps): ReactNode {
       {storms.map((storm) => (
         <Fragment key={storm.id}>
           <StormTrackLayers storm={storm} opacity={opacity} />
-          {isConeVisible && <PremiumForecast stormId={storm.id} opacity={opacity} />}
+          {isConeVisible && <PremiumForecast storm={storm} opacity={opacity} />}
         </Fragment>
       ))}
     </>

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { StationScan } from '@/core/api/generated';
 import { ENTITLEMENT } from '@/core/premium/entitlement';
@@ -131,6 +131,18 @@ describe('viewer', () => {
     await advanceTime(1000);
 
     expect(listSweepOpacities()).toEqual([1, 0, 0]);
+  });
+
+  it.each([
+    ['didFinishRenderingFrame', true],
+    ['didFinishRenderingFrameFully', false],
+  ])('says that the scan is loading until the map has its tiles (%s)', async (frameEventName, expected) => {
+    await renderViewer();
+
+    fireEvent(screen.getByTestId('map'), frameEventName);
+    await advanceTime(3000);
+
+    expect(screen.queryByText('Loading the latest scan…') !== null).toBe(expected);
   });
 
   it('opens Upgrade when the server has revoked the entitlement', async () => {

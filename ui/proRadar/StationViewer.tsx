@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MapLoadStatus } from '@/core/mapLoadStatus';
 import type { RadarSite } from '@/core/stations/selection';
 import { STATIONS_SOURCE } from '@/core/stations/sources';
 import { useEntitlementRecheck } from '@/state/premium/useEntitlementSync';
@@ -48,6 +49,7 @@ export function StationViewer({ site }: { site: RadarSite }): ReactNode {
   const antenna = loop.scan.data?.station ?? site;
   useEntitlementRecheck(loop.scan.errorCode);
 
+  const [loadStatus] = useState(() => new MapLoadStatus());
   const [press, setPress] = useState<MapPress | null>(null);
   const [target, setTarget] = useState({ center: site, zoom: STATION_ZOOM });
   const centerOnStation = (): void => setTarget({ center: site, zoom: STATION_ZOOM });
@@ -65,7 +67,7 @@ export function StationViewer({ site }: { site: RadarSite }): ReactNode {
 
   return (
     <View style={styles.screen}>
-      <WeatherMap target={target} maxZoom={GATE_ZOOM} onPress={handlePress}>
+      <WeatherMap target={target} maxZoom={GATE_ZOOM} onPress={handlePress} onRenderFrame={loadStatus.reportFrame}>
         <SweepLayers frames={loop.mountedFrames} visibleTime={frame?.time} />
         {frame && <RangeRings lat={antenna.lat} lon={antenna.lon} rangeKm={frame.rangeKm} />}
         {/* A fill would tint the colours that are read against the legend. */}
@@ -78,7 +80,8 @@ export function StationViewer({ site }: { site: RadarSite }): ReactNode {
       <FontScaleLimit maxScale={MAX_FONT_SCALE}>
         <View style={[styles.overlay, { paddingTop, paddingBottom }]}>
           <StationHeader site={site} />
-          <ScanNotice loop={loop} />
+          {/* Each selection loads its own tiles. */}
+          <ScanNotice key={[site.id, product, tilt].join()} loop={loop} loadStatus={loadStatus} />
           <WarningsDataNotices />
           <View style={styles.mapFooter}>
             <View>

@@ -14,6 +14,14 @@ async function pressFeature(page: Page, title: string, coordinates: Coordinates)
   return page.getByRole('dialog', { name: title });
 }
 
+async function searchFlight(page: Page, ident: string) {
+  await openApp(page, { layerPrefs: LAYER_PREFS });
+  await page.getByRole('button', { name: 'Layers' }).click();
+  await page.getByRole('button', { name: 'Flight search' }).click();
+  await page.getByRole('textbox').fill(ident);
+  await page.getByRole('textbox').press('Enter');
+}
+
 test('a SIGMET beyond the antimeridian opens its sheet', async ({ page }) => {
   const center = { lat: 43, lon: -175 };
   await openApp(page, { layerPrefs: LAYER_PREFS });
@@ -34,14 +42,15 @@ test('an airport opens its METAR', async ({ page }) => {
   await expect(sheet).toContainText(/VFR.*10\+ mi.*METAR KATL/);
 });
 
-test('a flight is found from the Layers sheet and tracked on the map', async ({ page }) => {
-  await openApp(page, { layerPrefs: LAYER_PREFS });
-  await page.getByRole('button', { name: 'Layers' }).click();
-  await page.getByRole('button', { name: 'Flight search' }).click();
+test('a flight is found from the Layers sheet', async ({ page }) => {
+  await searchFlight(page, 'ual 90');
 
-  await page.getByRole('textbox').fill('ual 90');
-  await page.getByRole('textbox').press('Enter');
   await expect(page.getByText('Filed KDEN to KIAD')).toBeVisible();
+});
+
+test('a tracked flight can be tapped on the map', async ({ page }) => {
+  await searchFlight(page, 'UAL90');
+
   await page.getByRole('button', { name: 'Track on the radar map' }).click();
   await expect.poll(async () => (await getCameraPosition(page)).zoom).toBe(6);
   const sheet = await pressFeature(page, 'UAL90', (await getCameraPosition(page)).center);

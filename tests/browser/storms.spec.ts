@@ -1,20 +1,31 @@
+import type { Page } from '@playwright/test';
+
 import { listDrawnFeatures, moveCamera, pressMap, waitForMap } from './support/map';
 import { openApp } from './support/openApp';
 import { fetchStorm } from './support/storms';
 import { expect, test } from './support/test';
 
-test('a tap on a storm opens its sheet, which leads to its detail', async ({ page }) => {
+async function pressTyphoon(page: Page) {
   const typhoon = await fetchStorm(page, 'JTWC');
   await openApp(page, { layerPrefs: { enabled: { radar: false, storms: true } } });
   await moveCamera(page, { center: typhoon, zoom: 4 });
   await expect.poll(() => listDrawnFeatures(page, 'storms')).toHaveLength(1);
-
   await pressMap(page, typhoon);
+}
+
+test('a tap on a storm opens its sheet', async ({ page }) => {
+  await pressTyphoon(page);
 
   await expect(page.getByRole('heading', { name: 'Hayate' })).toBeVisible();
   await expect(page.getByText('Category 2 typhoon')).toBeVisible();
   await expect(page.getByText('105 mph')).toBeVisible();
+});
+
+test("a storm's sheet leads to its detail", async ({ page }) => {
+  await pressTyphoon(page);
+
   await page.getByRole('button', { name: 'Track and forecast' }).click();
+
   await expect(page.getByRole('heading', { name: 'Past track' })).toBeVisible();
 });
 

@@ -12,7 +12,7 @@ function buildPhoneProject(platform) {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/{platform,state,ui}/**/*.test.{ts,tsx}'],
+    testMatch: ['<rootDir>/tests/{platform,ui}/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupNativeMocks.ts'],
     // Metro finds a map symbol's @3x file by its base name.

@@ -1,1 +1,1 @@
-export { StationPickerScreen as default } from '@/ui/proRadar/ProRadarScreen';
+export { StationPickerScreen as default } from '@/ui/proRadar/StationPickerScreen';

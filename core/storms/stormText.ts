@@ -1,5 +1,5 @@
 import type { StormMovement, StormSummary } from '@/core/api/generated';
-import type { Coordinates } from '@/core/geo/coordinates';
+import { formatCoordinates, type Coordinates } from '@/core/geo/coordinates';
 import { formatClockTime, formatDateTime } from '@/core/time';
 import { convertSpeed, formatSpeed, getSpeedUnitLabel, KMH_PER_KNOT, type Units } from '@/core/units';
 
@@ -76,8 +76,8 @@ export function formatMovement(movement: StormMovement | null, units: Units): st
   return `${heading} at ${formatSpeed(speedKt * KMH_PER_KNOT, units)}`;
 }
 
-export function formatStormPosition({ lat, lon }: Coordinates): string {
-  return `${Math.abs(lat).toFixed(1)}°${lat < 0 ? 'S' : 'N'} ${Math.abs(lon).toFixed(1)}°${lon < 0 ? 'W' : 'E'}`;
+export function formatStormPosition(position: Coordinates): string {
+  return formatCoordinates(position, 1);
 }
 
 /** "Thu 7 PM". A forecast spans five days, so the weekday is enough. */

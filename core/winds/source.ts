@@ -2,8 +2,6 @@ import { getWinds, type WindField } from '@/core/api/generated';
 import { zWindField } from '@/core/api/generated/zod.gen';
 import type { DataSource } from '@/core/sources/dataSource';
 import { MINUTE_MS } from '@/core/time';
-import { useLayerPrefs } from '@/state/useLayerPrefs';
-import { useSourceQuery, type SourceQuery } from '@/state/useSourceQuery';
 
 export const WINDS_SOURCE: DataSource<WindField, Pick<WindField, 'level'>> = {
   id: 'winds',
@@ -12,8 +10,3 @@ export const WINDS_SOURCE: DataSource<WindField, Pick<WindField, 'level'>> = {
   cacheSchema: zWindField,
   sendRequest: (options, query) => getWinds({ ...options, query }),
 };
-
-export function useWindsQuery(): SourceQuery<WindField> {
-  const [{ windLevel }] = useLayerPrefs();
-  return useSourceQuery(WINDS_SOURCE, { level: windLevel });
-}

@@ -1,9 +1,11 @@
 import { ADVISORIES_SOURCE, AIRPORTS_SOURCE } from '@/core/aviation/sources';
 import { FIRES_SOURCE } from '@/core/fires/source';
 import { FLIGHT_SOURCE } from '@/core/flights/source';
+import { FRONTS_SOURCE } from '@/core/fronts/source';
 import { QUAKE_HISTORY_SOURCE, RECENT_QUAKES_SOURCE } from '@/core/quakes/sources';
 import { PREMIUM_STORM_SOURCE, STORMS_SOURCE } from '@/core/storms/sources';
 import { WARNINGS_SOURCE } from '@/core/warnings/sources';
+import { WINDS_SOURCE } from '@/core/winds/source';
 import { FIXED_ADVISORIES, FIXED_AIRPORTS } from '@/dev/fakes/records/aviation';
 import { FIXED_FIRES } from '@/dev/fakes/records/fires';
 import { FIXED_FLIGHT } from '@/dev/fakes/records/flights';
@@ -13,8 +15,6 @@ import { FIXED_PREMIUM_STORM, FIXED_STORMS } from '@/dev/fakes/records/storms';
 import { FIXED_WARNINGS } from '@/dev/fakes/records/warnings';
 import { buildWindField } from '@/dev/fakes/records/winds';
 import type { FakeServices } from '@/dev/fakes/services';
-import { FRONTS_SOURCE } from '@/ui/layers/fronts/source';
-import { WINDS_SOURCE } from '@/ui/layers/winds/source';
 
 import { START_TIME } from './renderApp';
 

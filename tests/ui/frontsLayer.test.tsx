@@ -1,11 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
+import { FRONTS_SOURCE } from '@/core/fronts/source';
 import { SECOND_MS } from '@/core/time';
 import { FIXED_FRONTS } from '@/dev/fakes/records/fronts';
 import { createFakeServices } from '@/dev/fakes/services';
 import { dragMap, getSourceFeatures } from '@/tests/support/nativeMap';
 import { advanceTime, renderApp } from '@/tests/support/renderApp';
-import { FRONTS_SOURCE } from '@/ui/layers/fronts/source';
 
 function renderFronts(analysis = FIXED_FRONTS) {
   const services = createFakeServices();

@@ -1,11 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
 import { SECOND_MS } from '@/core/time';
+import { WINDS_SOURCE } from '@/core/winds/source';
 import { buildWindField } from '@/dev/fakes/records/winds';
 import { createFakeServices } from '@/dev/fakes/services';
 import { dragMap, getSourceFeatures, listNativeProps } from '@/tests/support/nativeMap';
 import { advanceTime, pressControl, renderApp, START_TIME } from '@/tests/support/renderApp';
-import { WINDS_SOURCE } from '@/ui/layers/winds/source';
 
 const WIND_FIELD = buildWindField(START_TIME);
 

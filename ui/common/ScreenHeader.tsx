@@ -1,19 +1,13 @@
-import { router } from 'expo-router';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '@/theme';
+import { navigateBack } from '@/ui/navigation/navigateBack';
 import { useIsInsideTabs } from '@/ui/navigation/tabBarLayout';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-
-/** A screen that was opened by a link or a notification can have nothing behind it. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 export function ScreenHeader({ title, action }: { title: string; action?: ReactNode }): ReactNode {
   const isInsideTabs = useIsInsideTabs();

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { convertToLonLat } from '@/core/geo/coordinates';
 import { usePlaces } from '@/state/places/usePlaces';
 import { useMapComponents } from '@/state/services';
+import { NO_ICON_PADDING } from '@/ui/map/style/expressions';
 import { MAP_LEVELS } from '@/ui/map/style/levels';
 
 import savedPlaceImage from './images/saved-place.png';
@@ -22,7 +23,7 @@ export function PlaceMarkers(): ReactNode {
           id="saved-places"
           type="symbol"
           beforeId={MAP_LEVELS.points}
-          layout={{ 'icon-image': 'saved-place', 'icon-allow-overlap': true, 'icon-padding': [0] }}
+          layout={{ 'icon-image': 'saved-place', 'icon-allow-overlap': true, 'icon-padding': NO_ICON_PADDING }}
         />
       </GeoJSONSource>
     </>

@@ -8,7 +8,8 @@ import { useShowToast } from '@/state/toast';
 import { GUTTER, useTheme } from '@/theme';
 import { Notice } from '@/ui/common/Notice';
 import { ScreenFrame, useScreenScrollProps } from '@/ui/common/Screen';
-import { navigateBack, ScreenHeader } from '@/ui/common/ScreenHeader';
+import { ScreenHeader } from '@/ui/common/ScreenHeader';
+import { navigateBack } from '@/ui/navigation/navigateBack';
 import { useBottomClearance } from '@/ui/navigation/tabBarLayout';
 
 import { PremiumFeatures } from './PremiumFeatures';

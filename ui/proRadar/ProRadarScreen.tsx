@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { useStationSelection } from '@/state/stations/useStationSelection';
-import { navigateBack } from '@/ui/common/ScreenHeader';
 import { PremiumGate } from '@/ui/premium/PremiumGate';
 
 import { StationList } from './StationList';
@@ -13,22 +12,6 @@ export function ProRadarScreen(): ReactNode {
   return (
     <PremiumGate>
       {site ? <StationViewer site={site} /> : <StationList title="Pro Radar" onSelect={selectSite} />}
-    </PremiumGate>
-  );
-}
-
-export function StationPickerScreen(): ReactNode {
-  const { site, selectSite } = useStationSelection();
-  return (
-    <PremiumGate>
-      <StationList
-        title="Stations"
-        selectedId={site?.id}
-        onSelect={(newSite) => {
-          selectSite(newSite);
-          navigateBack();
-        }}
-      />
     </PremiumGate>
   );
 }

@@ -8,7 +8,7 @@ import type { StationLoop } from '@/state/stations/useStationLoop';
 import { useNow } from '@/state/useNow';
 import { MapNotice } from '@/ui/map/MapNotice';
 
-import { openStationPicker } from './StationHeader';
+import { openStationPicker } from './openStationPicker';
 
 const DELAYED_AGE_MS = 20 * MINUTE_MS;
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { memo, type ReactNode } from 'react';
@@ -10,12 +9,10 @@ import { GUTTER, useTheme } from '@/theme';
 import { AppText } from '@/ui/common/AppText';
 import { FloatingPanel } from '@/ui/common/FloatingPanel';
 import { IconButton } from '@/ui/common/IconButton';
-import { navigateBack } from '@/ui/common/ScreenHeader';
 import { Touchable } from '@/ui/common/Touchable';
+import { navigateBack } from '@/ui/navigation/navigateBack';
 
-export function openStationPicker(): void {
-  router.navigate('/pro-radar/stations');
-}
+import { openStationPicker } from './openStationPicker';
 
 export const StationHeader = memo(function StationHeader({ site }: { site: RadarSite }): ReactNode {
   const { colors } = useTheme();

@@ -10,8 +10,9 @@ import { useNow } from '@/state/useNow';
 import { RADIUS } from '@/theme';
 import { EmptyState } from '@/ui/common/EmptyState';
 import { Screen } from '@/ui/common/Screen';
-import { navigateBack, ScreenHeader } from '@/ui/common/ScreenHeader';
+import { ScreenHeader } from '@/ui/common/ScreenHeader';
 import { Skeleton } from '@/ui/common/Skeleton';
+import { navigateBack } from '@/ui/navigation/navigateBack';
 
 import { StormDetail } from './StormDetail';
 import { STORM_MAP_HEIGHT } from './StormMap';

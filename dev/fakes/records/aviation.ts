@@ -78,7 +78,6 @@ const OTHER_AIRPORTS: Partial<Airport>[] = [
   { id: 'KFOE', lat: 38.951, lon: -95.664, flightCategory: null, ceilingFt: null, visibilityMi: null },
 ];
 
-export const EMPTY_AIRPORTS: Airports = { updatedAt: UPDATED_AT, airports: [] };
 export const FIXED_AIRPORTS: Airports = {
   updatedAt: UPDATED_AT,
   airports: [TOPEKA_AIRPORT, ...OTHER_AIRPORTS.map((airport) => ({ ...TOPEKA_AIRPORT, name: null, ...airport }))],

@@ -10,7 +10,7 @@ import { Notice } from '@/ui/common/Notice';
 import { StatGrid, type Stat } from '@/ui/common/StatGrid';
 import type { FeatureDetailProps } from '@/ui/layers/layerDefinition';
 
-import { useFrontsQuery } from './source';
+import { useFrontsQuery } from './frontQueries';
 
 const LABEL_BY_STRENGTH = { weak: 'Weak', moderate: 'Moderate', strong: 'Strong' };
 

@@ -10,7 +10,7 @@ import { interpolateByZoom, matchKind } from '@/ui/map/style/expressions';
 import { MAP_LEVELS } from '@/ui/map/style/levels';
 import { useLabelPaint } from '@/ui/map/useLabelPaint';
 
-import { useFrontsQuery } from './source';
+import { useFrontsQuery } from './frontQueries';
 import { FRONT_COLORS, FRONT_LINE_WIDTH, SURFACE_IMAGES } from './symbols';
 
 const IS_FRONT: ExpressionSpecification = ['any', ...['cold', 'warm', 'occluded', 'stationary'].map(matchKind)];

@@ -7,7 +7,7 @@ import { useMapViewport } from '@/state/mainMap';
 import { LayerDataNotice } from '@/ui/layers/common/LayerDataNotice';
 import { MapNotice } from '@/ui/map/MapNotice';
 
-import { useAnalysisTimeQuery } from './source';
+import { useAnalysisTimeQuery } from './frontQueries';
 
 // An analysis is made every 3 h and published about 1.5 h later.
 const MAX_ANALYSIS_AGE_MS = 6 * HOUR_MS;

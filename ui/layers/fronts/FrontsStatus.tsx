@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useLayerStatus } from '@/ui/layers/common/useLayerStatus';
 
-import { useAnalysisTimeQuery } from './source';
+import { useAnalysisTimeQuery } from './frontQueries';
 
 export function FrontsStatus(): ReactNode {
   return useLayerStatus(useAnalysisTimeQuery(), () => 'North America');

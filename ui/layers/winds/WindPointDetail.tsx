@@ -16,7 +16,7 @@ import { Skeleton } from '@/ui/common/Skeleton';
 import { StatGrid } from '@/ui/common/StatGrid';
 
 import { WIND_LEVELS } from './levels';
-import { useWindsQuery } from './source';
+import { useWindsQuery } from './useWindsQuery';
 
 export function WindPointDetail({ coordinates }: { coordinates: Coordinates }): ReactNode {
   const styles = useStyles();

@@ -8,7 +8,7 @@ import type { MapContentProps } from '@/ui/layers/layerDefinition';
 
 import { WIND_LEVELS } from './levels';
 import { ParticleLayers } from './ParticleLayers';
-import { useWindsQuery } from './source';
+import { useWindsQuery } from './useWindsQuery';
 
 export function WindStreamlines({ opacity }: MapContentProps): ReactNode {
   const { GeoJSONSource } = useMapComponents();

@@ -3,8 +3,11 @@ import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 import { ICON_COLORS } from '@/theme/iconColors';
 import type { LayerDefinition } from '@/ui/layers/layerDefinition';
 
-import { WindLegend, WindLevelControl, WindNotices, WindStatus } from './WindPanels';
+import { WindLegend } from './WindLegend';
+import { WindLevelControl } from './WindLevelControl';
+import { WindNotices } from './WindNotices';
 import { WindPointDetail } from './WindPointDetail';
+import { WindStatus } from './WindStatus';
 import { WindStreamlines } from './WindStreamlines';
 
 export const WINDS_LAYER: LayerDefinition = {

@@ -8,7 +8,9 @@ from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import Any, Generic, TypeVar
+from xml.etree.ElementTree import Element, ParseError
 
+from defusedxml.ElementTree import fromstring
 from pydantic import BaseModel, ConfigDict, ValidationError
 
 from rainsweep.api.schemas import describe_validation_errors
@@ -57,6 +59,13 @@ def _decompress_archive(body: bytes) -> bytes:
 
 def parse_feature_collection(body: bytes) -> FeatureCollection:
     return FeatureCollection.model_validate_json(extract_content(body))
+
+
+def parse_xml(body: bytes) -> Element:
+    try:
+        return fromstring(body.strip())
+    except (ParseError, LookupError) as error:
+        raise ValueError(f"body is not well-formed XML: {error}") from error
 
 
 def parse_epoch_milliseconds(milliseconds: float) -> datetime:

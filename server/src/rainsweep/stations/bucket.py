@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from rainsweep.layers.storms.documents import parse_xml
+from rainsweep.layers.parsing import parse_xml
 from rainsweep.upstream.client import UpstreamClient
 
 MAX_OBJECT_BYTES = 64_000_000

@@ -3,19 +3,12 @@
 import io
 import zipfile
 import zlib
-from xml.etree.ElementTree import Element, ParseError
+from xml.etree.ElementTree import Element
 
-from defusedxml.ElementTree import fromstring
+from rainsweep.layers.parsing import parse_xml
 
 # Real documents are under 100 kB.
 MAX_KML_BYTES = 4_000_000
-
-
-def parse_xml(body: bytes) -> Element:
-    try:
-        return fromstring(body.strip())
-    except (ParseError, LookupError) as error:
-        raise ValueError(f"body is not well-formed XML: {error}") from error
 
 
 def parse_rss_items(body: bytes) -> list[Element]:

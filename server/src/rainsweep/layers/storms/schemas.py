@@ -6,9 +6,12 @@ from rainsweep.api.schemas import ApiModel, Coordinates
 from rainsweep.geometry import MultiPolygon
 from rainsweep.layers.storms.classification import Basin, Category, Classification, classify_wind, locate_basin
 
+MIN_PRESSURE_MB = 800
+MAX_PRESSURE_MB = 1100
+
 Agency = Literal["NHC", "JTWC"]
 WindKt = Annotated[int, Field(ge=0, le=250)]
-PressureMb = Annotated[int, Field(ge=800, le=1100)]
+PressureMb = Annotated[int, Field(ge=MIN_PRESSURE_MB, le=MAX_PRESSURE_MB)]
 
 STORM_ID_PATTERN = r"^[a-z]{2}[0-9]{6}$"
 

@@ -3,12 +3,14 @@ import asyncio
 import pytest
 
 from dev.upstream.storms.cyclones import build_hurricane
+from dev.upstream.storms.nhc import build_list_entry
 from rainsweep.layers.storms import products
 from rainsweep.layers.storms.nhc.feed import NHC_STORMS_FEED
 from tests.support.feed_faults import assert_feed_survives_fault, parametrize_feed_faults
 from tests.support.storms import (
     CONE_URL,
     FORECAST_URL,
+    NHC_URL,
     STORM_FEED_URLS,
     SYNOPSIS_URL,
     TRACK_URL,
@@ -111,3 +113,14 @@ async def test_storm_that_leaves_the_list_is_removed(runtime, upstream):
     upstream.set_response(LIST_URL, content=encode_nhc_list())
 
     assert await ingest_storms(runtime, NHC_STORMS_FEED) == []
+
+
+@pytest.mark.parametrize("invalid_fields", [{"intensity": ""}, {"id": None}])
+async def test_invalid_entry_keeps_the_previous_record_of_that_storm(runtime, upstream, hurricane, invalid_fields):
+    entry = build_list_entry(hurricane, NHC_URL)
+    other_entry = entry | {"id": "al142026", "name": "Nadine"}
+    upstream.set_response(LIST_URL, content=encode_nhc_list(other_entry, entry))
+    expected_storms = await ingest_storms(runtime, NHC_STORMS_FEED)
+    upstream.set_response(LIST_URL, content=encode_nhc_list(other_entry, entry | invalid_fields))
+
+    assert await ingest_storms(runtime, NHC_STORMS_FEED) == expected_storms

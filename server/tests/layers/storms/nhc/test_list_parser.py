@@ -42,6 +42,16 @@ def test_missing_pressure_keeps_the_storm(pressure):
     assert parse_listing(pressure=pressure).storm.pressure_mb is None
 
 
+@pytest.mark.parametrize("pressure", ["799", "1101", "9999"])
+def test_out_of_range_pressure_is_unknown(pressure):
+    assert parse_listing(pressure=pressure).storm.pressure_mb is None
+
+
+@pytest.mark.parametrize("fields", [{"movementDir": -1}, {"movementSpeed": 9999}])
+def test_out_of_range_movement_is_unknown(fields):
+    assert parse_listing(**fields).storm.movement is None
+
+
 def test_movement_speed_is_converted_from_mph():
     assert parse_listing().storm.movement.speed_kt == 20
 

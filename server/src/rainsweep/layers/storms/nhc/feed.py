@@ -29,17 +29,20 @@ async def download_nhc_storms(runtime: Runtime, session: AsyncSession, url: str)
     downloader = ProductDownloader(runtime.upstream, url)
     templates = runtime.settings.feeds
     synopses = await _fetch_synopses(downloader, templates.get(SYNOPSIS_TEMPLATE_KEY), listings.records)
-    storms = await asyncio.gather(
+    downloaded_storms = await asyncio.gather(
         *(
             _fetch_storm(downloader, listing, templates.get(TRACK_TEMPLATE_KEY), synopses.get(listing.storm.id))
             for listing in listings.records
         )
     )
     snapshot = await NHC_STORMS_FEED.load_snapshot(session)
-    return ParsedFeed(
-        [complete_storm(storm, snapshot.records if snapshot else []) for storm in storms],
-        listings.skipped_count + downloader.failure_count,
-    )
+    previous_storms = snapshot.records if snapshot else []
+    storms = [complete_storm(storm, previous_storms) for storm in downloaded_storms]
+    if listings.skipped_count:
+        # The id of a skipped entry can be invalid too, so it can be any storm that is now missing.
+        storm_ids = {storm.id for storm in storms}
+        storms.extend(previous for previous in previous_storms if previous.id not in storm_ids)
+    return ParsedFeed(storms, listings.skipped_count + downloader.failure_count)
 
 
 async def _fetch_storm(

@@ -9,7 +9,7 @@ from rainsweep.api.schemas import ApiModel
 from rainsweep.geometry import wrap_longitude
 from rainsweep.layers.parsing import ParsedFeed, extract_content, parse_records
 from rainsweep.layers.storms.classification import Classification
-from rainsweep.layers.storms.schemas import Storm, StormMovement
+from rainsweep.layers.storms.schemas import MAX_PRESSURE_MB, MIN_PRESSURE_MB, Storm, StormMovement
 from rainsweep.layers.storms.track import attach_track
 from rainsweep.units import KM_PER_MILE, KM_PER_NAUTICAL_MILE
 
@@ -101,14 +101,17 @@ def _build_storm(entry: ListEntry) -> Storm:
 
 
 def _parse_pressure(text: str) -> int | None:
-    return int(text) if text.isdecimal() and int(text) > 0 else None
+    return int(text) if text.isdecimal() and MIN_PRESSURE_MB <= int(text) <= MAX_PRESSURE_MB else None
 
 
 def _build_movement(entry: ListEntry) -> StormMovement | None:
     if entry.movement_dir is None or entry.movement_speed is None:
         return None
     speed_kt = round(entry.movement_speed * KM_PER_MILE / KM_PER_NAUTICAL_MILE)
-    return StormMovement(direction_degrees=entry.movement_dir, speed_kt=speed_kt)
+    try:
+        return StormMovement(direction_degrees=entry.movement_dir, speed_kt=speed_kt)
+    except ValidationError:
+        return None
 
 
 def _parse_link(item: object) -> ProductLink | None:

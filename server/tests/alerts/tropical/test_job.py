@@ -1,5 +1,5 @@
 import json
-from datetime import datetime
+from datetime import datetime, timedelta
 
 import pytest
 
@@ -37,6 +37,23 @@ async def test_storm_that_regains_a_category_alerts_again(runtime, clock):
     await ingest_advisories(runtime, clock, 130, 140, 130, 140)
 
     assert [title.split()[1] for title in list_pushed_titles(runtime)] == ["upgraded", "downgraded", "upgraded"]
+
+
+async def test_advisory_dated_a_month_ahead_does_not_supersede_later_ones(runtime, clock):
+    await ingest_storms(runtime, {"lastUpdate": (clock.get_time() + timedelta(days=31)).isoformat()})
+    clock.advance_time(hours=6)
+
+    await ingest_storms(runtime, {"intensity": 70})
+
+    assert list_pushed_titles(runtime) == ["Milton upgraded to a Category 1 hurricane"]
+
+
+async def test_advisory_published_30_minutes_early_supersedes_older_ones(runtime, clock):
+    await ingest_storms(runtime, {"lastUpdate": (clock.get_time() + timedelta(minutes=30)).isoformat()})
+
+    await ingest_storms(runtime, {"intensity": 70})
+
+    assert list_pushed_titles(runtime) == []
 
 
 async def test_each_change_type_has_its_own_switch(client, runtime, clock, device):

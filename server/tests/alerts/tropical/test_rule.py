@@ -9,6 +9,8 @@ from rainsweep.alerts.tropical.rule import StormChange, find_storm_changes
 from rainsweep.alerts.tropical.wording import format_storm_body, format_storm_title
 from rainsweep.layers.storms.schemas import Storm
 
+MATCH_TIME = datetime(2026, 10, 5, tzinfo=UTC)
+
 
 def build_storm(hour=0, wind_kt=50, **fields):
     defaults = {"id": "ep152026", "name": "Nolo", "basin": "EP", "agency": "NHC", "classification": "tropical"}
@@ -20,7 +22,7 @@ def replay_advisories(*advisories):
     state_by_storm_id = {}
     change_types = []
     for storm in advisories:
-        decision = find_storm_changes([storm], state_by_storm_id, {"NHC", "JTWC"})
+        decision = find_storm_changes([storm], state_by_storm_id, {"NHC", "JTWC"}, MATCH_TIME)
         state_by_storm_id |= decision.state_by_storm_id
         change_types += [change.type for change in decision.changes]
     return change_types
@@ -62,7 +64,7 @@ def test_regenerated_storm_does_not_form_twice():
 def test_first_ingestion_is_silent_for_each_agency():
     storms = [build_storm(), build_storm(id="wp272026", agency="JTWC")]
 
-    changes = find_storm_changes(storms, {}, {"NHC"}).changes
+    changes = find_storm_changes(storms, {}, {"NHC"}, MATCH_TIME).changes
 
     assert [change.storm.id for change in changes] == ["ep152026"]
 

@@ -32,7 +32,7 @@ async def match_tropical_alerts(runtime: Runtime, session: AsyncSession) -> JobR
         for row in await session.scalars(select(StormStateRow))
     }
 
-    decision = find_storm_changes(active.storms, state_by_storm_id, matched_agencies)
+    decision = find_storm_changes(active.storms, state_by_storm_id, matched_agencies, now)
 
     session.add_all(MatchedAgencyRow(agency=agency) for agency in active.updated_at_by_agency.keys() - matched_agencies)
     for storm_id, state in decision.state_by_storm_id.items():

@@ -1,11 +1,14 @@
 """Decides which storms have formed or changed category."""
 
 from collections.abc import Mapping, Sequence, Set
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Literal, NamedTuple
 
 from rainsweep.layers.storms.classification import CATEGORIES, Category
 from rainsweep.layers.storms.schemas import Agency, Storm
+
+# NHC publishes an advisory up to about 30 minutes before its nominal time.
+MAX_PUBLICATION_LEAD = timedelta(hours=1)
 
 ChangeType = Literal["formed", "upgraded", "downgraded"]
 
@@ -28,13 +31,13 @@ class StormDecision(NamedTuple):
 
 
 def find_storm_changes(
-    storms: Sequence[Storm], state_by_storm_id: Mapping[str, StormState], matched_agencies: Set[Agency]
+    storms: Sequence[Storm], state_by_storm_id: Mapping[str, StormState], matched_agencies: Set[Agency], now: datetime
 ) -> StormDecision:
     """The storms of an agency outside `matched_agencies` come from its first ingestion, and are only recorded."""
     decision = StormDecision([], {})
     for storm in storms:
         previous = state_by_storm_id.get(storm.id) or state_by_storm_id.get(storm.former_id or "")
-        if previous and _is_superseded(storm, previous):
+        if previous and _is_superseded(storm, previous, now):
             continue
         category = previous.category if previous else None
         if storm.agency not in matched_agencies:
@@ -47,8 +50,11 @@ def find_storm_changes(
     return decision
 
 
-def _is_superseded(storm: Storm, previous: StormState) -> bool:
+def _is_superseded(storm: Storm, previous: StormState, now: datetime) -> bool:
     """An agency can correct its own advisory, but another agency's estimate for the same time is not a change."""
+    # A misdated advisory would supersede every real one until its date.
+    if previous.advisory_time > now + MAX_PUBLICATION_LEAD:
+        return False
     if storm.agency == previous.agency:
         return storm.updated_at < previous.advisory_time
     return storm.updated_at <= previous.advisory_time

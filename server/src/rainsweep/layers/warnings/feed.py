@@ -1,22 +1,32 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from pydantic import TypeAdapter
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.layers.feed import Feed
 from rainsweep.layers.parsing import ParsedFeed
-from rainsweep.layers.warnings.lifecycle import inherit_warning_ids
+from rainsweep.layers.warnings.lifecycle import inherit_warning_ids, select_active_messages
 from rainsweep.layers.warnings.parser import parse_alert_feed
 from rainsweep.layers.warnings.schemas import WarningMessage
 from rainsweep.runtime import Runtime
+from rainsweep.upstream.client import UpstreamError
 
 GEOJSON_HEADERS = {"Accept": "application/geo+json"}
+# The national list has hundreds of messages. Only a short list can become empty between two polls.
+MAX_CLEARED_MESSAGE_COUNT = 9
 
 
 async def download_messages(runtime: Runtime, session: AsyncSession, url: str) -> ParsedFeed[WarningMessage]:
     feed = await runtime.upstream.fetch_parsed(url, parse_alert_feed, headers=GEOJSON_HEADERS)
-    previous = await WARNINGS_FEED.load_snapshot(session)
-    return ParsedFeed(inherit_warning_ids(feed.records, previous.records if previous else []), feed.skipped_count)
+    snapshot = await WARNINGS_FEED.load_snapshot(session)
+    previous_messages = snapshot.records if snapshot else []
+    if not feed.records and not _can_clear_messages(previous_messages, runtime.get_time()):
+        raise UpstreamError(f"the feed went from {len(previous_messages)} messages to none before they had all ended")
+    return ParsedFeed(inherit_warning_ids(feed.records, previous_messages), feed.skipped_count)
+
+
+def _can_clear_messages(messages: list[WarningMessage], now: datetime) -> bool:
+    return len(messages) <= MAX_CLEARED_MESSAGE_COUNT or not select_active_messages(messages, now)
 
 
 WARNINGS_FEED: Feed[WarningMessage] = Feed(

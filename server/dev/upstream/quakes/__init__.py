@@ -46,7 +46,8 @@ def create_router(scenario: Scenario) -> APIRouter:
 
     @router.get("/all_month.geojson")
     def get_summary_feed() -> JSONResponse:
-        return JSONResponse(build_feature_collection(events))
+        metadata = {"generated": round(scenario.get_time().timestamp() * 1000)}
+        return JSONResponse(build_feature_collection(events) | {"metadata": metadata})
 
     @router.post("/events", status_code=201)
     async def add_quake(quake: QuakeRequest) -> dict[str, str]:

@@ -47,7 +47,7 @@ def create_router(scenario: Scenario) -> APIRouter:
             )
             for bulletin in [*issued_by_number.values(), *build_scenario_bulletins(scenario)]
         ]
-        return {"type": "FeatureCollection", "features": features}
+        return {"type": "FeatureCollection", "features": features, "updated": scenario.get_time()}
 
     @router.get("/zones/forecast/{zone_id}")
     async def get_zone(zone_id: str) -> dict[str, Any]:

@@ -16,7 +16,9 @@ from rainsweep.jobs.job import Job, JobResult
 from rainsweep.layers.layer import LAYER_CHANGED_TOPIC
 from rainsweep.layers.models import FeedSnapshotRow
 from rainsweep.layers.parsing import ParsedFeed
+from rainsweep.layers.staleness import AgeLimit
 from rainsweep.runtime import Runtime
+from rainsweep.upstream.client import UpstreamError
 
 RecordT = TypeVar("RecordT", bound=BaseModel)
 
@@ -24,7 +26,7 @@ RecordT = TypeVar("RecordT", bound=BaseModel)
 @dataclass(frozen=True)
 class Snapshot(Generic[RecordT]):
     records: list[RecordT]
-    # The last successful download, whether or not the records changed.
+    # The last successful download, whether or not the records changed. For a stale feed, the publisher's time.
     updated_at: datetime
 
 
@@ -37,6 +39,7 @@ class Feed(Generic[RecordT]):
     records_adapter: TypeAdapter[list[RecordT]]
     # Takes the configured URL. If it raises, the previous snapshot stays.
     download_records: Callable[[Runtime, AsyncSession, str], Awaitable[ParsedFeed[RecordT]]]
+    age_limit: AgeLimit[RecordT] | None = None
 
     def build_job(self) -> Job:
         return Job(
@@ -74,5 +77,12 @@ class Feed(Generic[RecordT]):
 
     async def _ingest_records(self, runtime: Runtime, session: AsyncSession) -> JobResult:
         feed = await self.download_records(runtime, session, runtime.settings.feeds[self.name])
-        has_changed = await self.store_snapshot(session, Snapshot(list(feed.records), runtime.get_time()))
+        now = runtime.get_time()
+        stale_time = self.age_limit.find_stale_time(feed, now) if self.age_limit else None
+        has_changed = await self.store_snapshot(session, Snapshot(list(feed.records), stale_time or now))
+        # A run with changed records succeeds, so that a wrong publisher time never delays an alert.
+        if stale_time and not has_changed:
+            # The failure would roll back `updated_at`, from which the app shows the age.
+            await session.commit()
+            raise UpstreamError(f"the publisher has not updated {self.name} since {stale_time.isoformat()}")
         return JobResult({"record_count": len(feed.records), "skipped_count": feed.skipped_count}, has_changed)

@@ -11,7 +11,7 @@ from typing import Any, Generic, TypeVar
 from xml.etree.ElementTree import Element, ParseError
 
 from defusedxml.ElementTree import fromstring
-from pydantic import BaseModel, ConfigDict, ValidationError
+from pydantic import AwareDatetime, BaseModel, ConfigDict, TypeAdapter, ValidationError
 
 from rainsweep.api.schemas import describe_validation_errors
 
@@ -21,12 +21,15 @@ ItemT = TypeVar("ItemT")
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 GZIP_SIGNATURE = b"\x1f\x8b"
 MAX_DECOMPRESSED_BYTES = 32_000_000
+TIME_ADAPTER: TypeAdapter[datetime] = TypeAdapter(AwareDatetime)
 
 
 @dataclass(frozen=True)
 class ParsedFeed(Generic[RecordT_co]):
     records: Sequence[RecordT_co]
     skipped_count: int = 0
+    # The time that the publisher states for the whole response.
+    published_at: datetime | None = None
 
 
 FeedParser = Callable[[bytes], ParsedFeed[BaseModel]]
@@ -39,6 +42,9 @@ class FeatureCollection(BaseModel):
 
     features: list[Any]
     properties: dict[str, Any] | None = None
+    # USGS and NWS add these members.
+    metadata: Any = None
+    updated: Any = None
 
 
 def extract_content(body: bytes) -> bytes:
@@ -70,6 +76,14 @@ def parse_xml(body: bytes) -> Element:
 
 def parse_epoch_milliseconds(milliseconds: float) -> datetime:
     return EPOCH + timedelta(milliseconds=milliseconds)
+
+
+def parse_optional_time(value: object) -> datetime | None:
+    """Return None unless `value` is an epoch time or an ISO 8601 time with an offset."""
+    try:
+        return TIME_ADAPTER.validate_python(value)
+    except ValidationError:
+        return None
 
 
 def parse_records(items: Iterable[ItemT], parse_item: Callable[[ItemT], RecordT_co | None]) -> ParsedFeed[RecordT_co]:

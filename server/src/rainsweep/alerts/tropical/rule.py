@@ -1,14 +1,12 @@
 """Decides which storms have formed or changed category."""
 
 from collections.abc import Mapping, Sequence, Set
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Literal, NamedTuple
 
+from rainsweep.layers.staleness import is_misdated
 from rainsweep.layers.storms.classification import CATEGORIES, Category
 from rainsweep.layers.storms.schemas import Agency, Storm
-
-# NHC publishes an advisory up to about 30 minutes before its nominal time.
-MAX_PUBLICATION_LEAD = timedelta(hours=1)
 
 ChangeType = Literal["formed", "upgraded", "downgraded"]
 
@@ -53,7 +51,7 @@ def find_storm_changes(
 def _is_superseded(storm: Storm, previous: StormState, now: datetime) -> bool:
     """An agency can correct its own advisory, but another agency's estimate for the same time is not a change."""
     # A misdated advisory would supersede every real one until its date.
-    if previous.advisory_time > now + MAX_PUBLICATION_LEAD:
+    if is_misdated(previous.advisory_time, now):
         return False
     if storm.agency == previous.agency:
         return storm.updated_at < previous.advisory_time

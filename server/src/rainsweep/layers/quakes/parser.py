@@ -1,14 +1,23 @@
 """Parses the USGS summary GeoJSON feed."""
 
+from dataclasses import replace
 from typing import Any
 
 from rainsweep.geometry import wrap_longitude
-from rainsweep.layers.parsing import ParsedFeed, parse_epoch_milliseconds, parse_feature_collection, parse_records
+from rainsweep.layers.parsing import (
+    ParsedFeed,
+    parse_epoch_milliseconds,
+    parse_feature_collection,
+    parse_optional_time,
+    parse_records,
+)
 from rainsweep.layers.quakes.schemas import QuakeRecord
 
 
 def parse_quake_feed(body: bytes) -> ParsedFeed[QuakeRecord]:
-    return parse_records(parse_feature_collection(body).features, _parse_quake)
+    collection = parse_feature_collection(body)
+    generated = collection.metadata.get("generated") if isinstance(collection.metadata, dict) else None
+    return replace(parse_records(collection.features, _parse_quake), published_at=parse_optional_time(generated))
 
 
 def _parse_quake(feature: dict[str, Any]) -> QuakeRecord | None:

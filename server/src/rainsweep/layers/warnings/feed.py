@@ -1,10 +1,12 @@
+from dataclasses import replace
 from datetime import datetime, timedelta
 
 from pydantic import TypeAdapter
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.layers.feed import Feed
-from rainsweep.layers.parsing import ParsedFeed
+from rainsweep.layers.parsing import ParsedFeed, parse_feature_collection, parse_optional_time
+from rainsweep.layers.staleness import AgeLimit, find_newest_time
 from rainsweep.layers.warnings.lifecycle import inherit_warning_ids, select_active_messages
 from rainsweep.layers.warnings.parser import parse_alert_feed
 from rainsweep.layers.warnings.schemas import WarningMessage
@@ -14,15 +16,27 @@ from rainsweep.upstream.client import UpstreamError
 GEOJSON_HEADERS = {"Accept": "application/geo+json"}
 # The national list has hundreds of messages. Only a short list can become empty between two polls.
 MAX_CLEARED_MESSAGE_COUNT = 9
+# Messages are usually minutes apart. The margin is for a calm night.
+MAX_FEED_AGE = timedelta(hours=3)
 
 
 async def download_messages(runtime: Runtime, session: AsyncSession, url: str) -> ParsedFeed[WarningMessage]:
-    feed = await runtime.upstream.fetch_parsed(url, parse_alert_feed, headers=GEOJSON_HEADERS)
+    feed = await runtime.upstream.fetch_parsed(url, _parse_response, headers=GEOJSON_HEADERS)
     snapshot = await WARNINGS_FEED.load_snapshot(session)
     previous_messages = snapshot.records if snapshot else []
     if not feed.records and not _can_clear_messages(previous_messages, runtime.get_time()):
         raise UpstreamError(f"the feed went from {len(previous_messages)} messages to none before they had all ended")
-    return ParsedFeed(inherit_warning_ids(feed.records, previous_messages), feed.skipped_count)
+    return replace(feed, records=inherit_warning_ids(feed.records, previous_messages))
+
+
+def _parse_response(body: bytes) -> ParsedFeed[WarningMessage]:
+    return replace(parse_alert_feed(body), published_at=parse_optional_time(parse_feature_collection(body).updated))
+
+
+def _get_publisher_time(feed: ParsedFeed[WarningMessage], now: datetime) -> datetime | None:
+    """`updated` can advance while no message arrives, so the newest message bounds it."""
+    issued_at = find_newest_time((message.issued_at for message in feed.records), now)
+    return min(feed.published_at, issued_at) if feed.published_at and issued_at else feed.published_at
 
 
 def _can_clear_messages(messages: list[WarningMessage], now: datetime) -> bool:
@@ -30,6 +44,11 @@ def _can_clear_messages(messages: list[WarningMessage], now: datetime) -> bool:
 
 
 WARNINGS_FEED: Feed[WarningMessage] = Feed(
-    "nws_alerts", "warnings", timedelta(seconds=30), TypeAdapter(list[WarningMessage]), download_messages
+    "nws_alerts",
+    "warnings",
+    timedelta(seconds=30),
+    TypeAdapter(list[WarningMessage]),
+    download_messages,
+    AgeLimit(MAX_FEED_AGE, _get_publisher_time),
 )
 INGEST_WARNINGS = WARNINGS_FEED.build_job()

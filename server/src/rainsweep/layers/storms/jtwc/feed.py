@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.layers.feed import Feed
 from rainsweep.layers.parsing import ParsedFeed
+from rainsweep.layers.staleness import AgeLimit, limit_record_age
 from rainsweep.layers.storms.continuity import complete_storm
 from rainsweep.layers.storms.jtwc.list_parser import JtwcListing, parse_jtwc_listings
 from rainsweep.layers.storms.jtwc.warning_parser import parse_jtwc_storm, parse_reasoning
@@ -15,6 +16,9 @@ from rainsweep.layers.storms.products import ProductDownloader
 from rainsweep.layers.storms.schemas import Storm
 from rainsweep.runtime import Runtime
 from rainsweep.upstream.client import UpstreamError
+
+# Warnings can be 12 h apart and are issued up to 4 h after their position. A storm is hidden after 24 h.
+AGE_LIMIT: AgeLimit[Storm] = limit_record_age(timedelta(hours=21), lambda storm: storm.updated_at)
 
 
 async def download_jtwc_storms(runtime: Runtime, session: AsyncSession, url: str) -> ParsedFeed[Storm]:
@@ -47,5 +51,5 @@ async def _fetch_storm(downloader: ProductDownloader, listing: JtwcListing) -> S
 
 
 JTWC_STORMS_FEED: Feed[Storm] = Feed(
-    "jtwc_storms", "storms", timedelta(minutes=5), TypeAdapter(list[Storm]), download_jtwc_storms
+    "jtwc_storms", "storms", timedelta(minutes=5), TypeAdapter(list[Storm]), download_jtwc_storms, AGE_LIMIT
 )

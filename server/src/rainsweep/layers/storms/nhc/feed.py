@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.layers.feed import Feed
 from rainsweep.layers.parsing import ParsedFeed
+from rainsweep.layers.staleness import AgeLimit, limit_record_age
 from rainsweep.layers.storms.atcf import parse_atcf_track
 from rainsweep.layers.storms.continuity import complete_storm
 from rainsweep.layers.storms.nhc.kmz_parser import parse_cone, parse_forecast_points
@@ -22,6 +23,9 @@ from rainsweep.runtime import Runtime
 # Keys of `Settings.feeds`. Their URLs contain {id} and {basin}.
 TRACK_TEMPLATE_KEY = "nhc_track"
 SYNOPSIS_TEMPLATE_KEY = "nhc_synopsis"
+
+# Three advisory cycles, because a storm stays listed for some hours after its last advisory.
+AGE_LIMIT: AgeLimit[Storm] = limit_record_age(timedelta(hours=18), lambda storm: storm.updated_at)
 
 
 async def download_nhc_storms(runtime: Runtime, session: AsyncSession, url: str) -> ParsedFeed[Storm]:
@@ -92,5 +96,5 @@ async def _fetch_synopses(
 
 
 NHC_STORMS_FEED: Feed[Storm] = Feed(
-    "nhc_storms", "storms", timedelta(minutes=5), TypeAdapter(list[Storm]), download_nhc_storms
+    "nhc_storms", "storms", timedelta(minutes=5), TypeAdapter(list[Storm]), download_nhc_storms, AGE_LIMIT
 )

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.layers.feed import Feed
 from rainsweep.layers.parsing import ParsedFeed
+from rainsweep.layers.staleness import AgeLimit, limit_record_age
 from rainsweep.layers.storms.atcf import parse_atcf_track
 from rainsweep.layers.storms.continuity import complete_storm
 from rainsweep.layers.storms.nhc.kmz_parser import parse_cone, parse_forecast_points
@@ -23,23 +24,29 @@ from rainsweep.runtime import Runtime
 TRACK_TEMPLATE_KEY = "nhc_track"
 SYNOPSIS_TEMPLATE_KEY = "nhc_synopsis"
 
+# Three advisory cycles, because a storm stays listed for some hours after its last advisory.
+AGE_LIMIT: AgeLimit[Storm] = limit_record_age(timedelta(hours=18), lambda storm: storm.updated_at)
+
 
 async def download_nhc_storms(runtime: Runtime, session: AsyncSession, url: str) -> ParsedFeed[Storm]:
     listings = await runtime.upstream.fetch_parsed(url, parse_nhc_listings)
     downloader = ProductDownloader(runtime.upstream, url)
     templates = runtime.settings.feeds
     synopses = await _fetch_synopses(downloader, templates.get(SYNOPSIS_TEMPLATE_KEY), listings.records)
-    storms = await asyncio.gather(
+    downloaded_storms = await asyncio.gather(
         *(
             _fetch_storm(downloader, listing, templates.get(TRACK_TEMPLATE_KEY), synopses.get(listing.storm.id))
             for listing in listings.records
         )
     )
     snapshot = await NHC_STORMS_FEED.load_snapshot(session)
-    return ParsedFeed(
-        [complete_storm(storm, snapshot.records if snapshot else []) for storm in storms],
-        listings.skipped_count + downloader.failure_count,
-    )
+    previous_storms = snapshot.records if snapshot else []
+    storms = [complete_storm(storm, previous_storms) for storm in downloaded_storms]
+    if listings.skipped_count:
+        # The id of a skipped entry can be invalid too, so it can be any storm that is now missing.
+        storm_ids = {storm.id for storm in storms}
+        storms.extend(previous for previous in previous_storms if previous.id not in storm_ids)
+    return ParsedFeed(storms, listings.skipped_count + downloader.failure_count)
 
 
 async def _fetch_storm(
@@ -89,5 +96,5 @@ async def _fetch_synopses(
 
 
 NHC_STORMS_FEED: Feed[Storm] = Feed(
-    "nhc_storms", "storms", timedelta(minutes=5), TypeAdapter(list[Storm]), download_nhc_storms
+    "nhc_storms", "storms", timedelta(minutes=5), TypeAdapter(list[Storm]), download_nhc_storms, AGE_LIMIT
 )

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { DeviceLocale } from '@/core/api/generated';
 import type { StoredValue } from '@/core/storage/valueStore';
 import { unitsSchema, type Units } from '@/core/units';
 
@@ -17,6 +18,10 @@ export const UNIT_OVERRIDES: StoredValue<Partial<Units>> = {
   schema: unitsSchema.partial(),
   defaultValue: {},
 };
+
+export function applyUnitOverrides(locale: DeviceLocale, unitOverrides: Partial<Units>): DeviceLocale {
+  return { ...locale, ...unitOverrides };
+}
 
 const mapStyleSchema = z.enum(['system', 'light', 'dark']);
 export type MapStyle = z.infer<typeof mapStyleSchema>;

@@ -1,7 +1,7 @@
 import { createContext, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { DeviceLocale } from '@/core/api/generated';
-import { UNIT_OVERRIDES } from '@/core/preferences';
+import { applyUnitOverrides, UNIT_OVERRIDES } from '@/core/preferences';
 
 import { useIsAppActive } from './activity';
 import { useServices } from './services';
@@ -16,7 +16,8 @@ export function LocaleProvider({ children }: PropsWithChildren): ReactNode {
   const [unitOverrides] = useStoredValue(UNIT_OVERRIDES);
   const { timeZone, uses24HourClock, temperatureUnit, speedUnit, precipitationUnit } = useServices().getLocale();
   const locale = useMemo(
-    () => ({ timeZone, uses24HourClock, temperatureUnit, speedUnit, precipitationUnit, ...unitOverrides }),
+    () =>
+      applyUnitOverrides({ timeZone, uses24HourClock, temperatureUnit, speedUnit, precipitationUnit }, unitOverrides),
     [timeZone, uses24HourClock, temperatureUnit, speedUnit, precipitationUnit, unitOverrides],
   );
   return <LocaleContext value={locale}>{children}</LocaleContext>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { replaceSavedPlaces, updateDeviceLocale } from '@/core/api/generated';
 import { SAVED_PLACES } from '@/core/places/places';
+import { applyUnitOverrides, UNIT_OVERRIDES } from '@/core/preferences';
 import type { CoreServices } from '@/core/services';
 import type { StoredValue } from '@/core/storage/valueStore';
 import { DAY_MS } from '@/core/time';
@@ -29,7 +30,7 @@ export async function refreshServerCopy(services: CoreServices & AlertServices):
   const savedPlaces = store.getValue(SAVED_PLACES);
   await Promise.all([
     savedPlaces && replaceSavedPlaces({ client, body: savedPlaces }),
-    updateDeviceLocale({ client, body: services.getLocale() }),
+    updateDeviceLocale({ client, body: applyUnitOverrides(services.getLocale(), store.getValue(UNIT_OVERRIDES)) }),
     services.pushGateway.register(),
   ]);
   // These requests can have registered a new device, which has no preferences yet.

@@ -1,5 +1,6 @@
 import { handleBackgroundWake } from '@/core/alerts/backgroundWork';
 import { SAVED_PLACES } from '@/core/places/places';
+import { UNIT_OVERRIDES } from '@/core/preferences';
 import { DAY_MS } from '@/core/time';
 import { createFakeAlertServices } from '@/dev/fakes/alerts';
 import { buildPlace } from '@/dev/fakes/records/places';
@@ -73,4 +74,16 @@ it('repeats a failed refresh on the next wake', async () => {
   await wakeApp();
 
   expect(http.listRequests(PLACES_ROUTE)).toHaveLength(2);
+});
+
+it("uploads the user's chosen units instead of the locale's", async () => {
+  const { http, store, wakeApp } = await createUploadedPhone();
+  await store.setValue(UNIT_OVERRIDES, { speedUnit: 'kmh' });
+  jest.advanceTimersByTime(181 * DAY_MS);
+
+  await wakeApp();
+
+  expect(http.listRequests('PUT /devices/me/locale')).toMatchObject([
+    { body: { speedUnit: 'kmh', temperatureUnit: 'fahrenheit' } },
+  ]);
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { replaceSavedPlaces, updateDeviceLocale } from '@/core/api/generated';
-import { SAVED_PLACES } from '@/core/places/places';
+import { updateDeviceLocale } from '@/core/api/generated';
+import { PLACES_UPLOAD_STATE, syncPlaces } from '@/core/places/syncPlaces';
 import { applyUnitOverrides, UNIT_OVERRIDES } from '@/core/preferences';
 import type { CoreServices } from '@/core/services';
 import type { StoredValue } from '@/core/storage/valueStore';
@@ -25,11 +25,11 @@ export const SERVER_COPY_REFRESH_TIME: StoredValue<number> = {
 export async function refreshServerCopy(services: CoreServices & AlertServices): Promise<void> {
   const { store, apiClient: client } = services;
   // Math.abs allows for a clock that was set back.
-  if (Math.abs(Date.now() - store.getValue(SERVER_COPY_REFRESH_TIME)) < REFRESH_INTERVAL_MS) return;
+  const isRecent = Math.abs(Date.now() - store.getValue(SERVER_COPY_REFRESH_TIME)) < REFRESH_INTERVAL_MS;
+  if (isRecent && store.getValue(PLACES_UPLOAD_STATE) === 'uploaded') return;
 
-  const savedPlaces = store.getValue(SAVED_PLACES);
   await Promise.all([
-    savedPlaces && replaceSavedPlaces({ client, body: savedPlaces }),
+    syncPlaces(services),
     updateDeviceLocale({ client, body: applyUnitOverrides(services.getLocale(), store.getValue(UNIT_OVERRIDES)) }),
     services.pushGateway.register(),
   ]);

@@ -37,3 +37,11 @@ export function removePlace({ places, useSavedPlaceId }: SavedPlaces, placeId: s
     useSavedPlaceId: useSavedPlaceId === placeId ? null : useSavedPlaceId,
   };
 }
+
+/** `phone` takes precedence: at the same coordinates, as the alert location, and past MAX_PLACE_COUNT. */
+export function mergePlaces(server: SavedPlaces, phone: SavedPlaces): SavedPlaces {
+  const serverOnlyPlaces = server.places.filter((place) => !findPlaceAt(phone.places, place));
+  const places = [...serverOnlyPlaces.slice(0, MAX_PLACE_COUNT - phone.places.length), ...phone.places];
+  const alertPlace = findAlertPlace(phone) ?? findAlertPlace(server);
+  return { places, useSavedPlaceId: (alertPlace && findPlaceAt(places, alertPlace)?.id) ?? null };
+}

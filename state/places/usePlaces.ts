@@ -2,6 +2,8 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Place, SavedPlaces } from '@/core/api/generated';
 import { findAlertPlace, NO_SAVED_PLACES, removePlace, SAVED_PLACES } from '@/core/places/places';
+import { needsServerPlaces, PLACES_UPLOAD_STATE } from '@/core/places/syncPlaces';
+import { useServices } from '@/state/services';
 import { useStoredValue } from '@/state/useStoredValue';
 
 export type NewPlace = Pick<Place, 'name' | 'lat' | 'lon'>;
@@ -16,9 +18,13 @@ interface Places {
 
 /** Edits are stored on the phone at once, also offline. `usePlacesSync` uploads them. */
 export function usePlaces(): Places {
+  const { store } = useServices();
   const [savedPlaces, setSavedPlaces] = useStoredValue(SAVED_PLACES);
-  const applyEdit = (edit: (current: SavedPlaces) => Partial<SavedPlaces>): void =>
+  const [, setUploadState] = useStoredValue(PLACES_UPLOAD_STATE);
+  const applyEdit = (edit: (current: SavedPlaces) => Partial<SavedPlaces>): void => {
+    setUploadState(needsServerPlaces(store) ? 'unmerged' : 'edited');
     setSavedPlaces((stored) => ({ ...NO_SAVED_PLACES, ...stored, ...edit(stored ?? NO_SAVED_PLACES) }));
+  };
 
   return {
     places: (savedPlaces ?? NO_SAVED_PLACES).places,

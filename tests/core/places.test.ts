@@ -1,6 +1,6 @@
 import { zSavedPlaces } from '@/core/api/generated/zod.gen';
 import { parsePlaceName } from '@/core/places/placeName';
-import { describePlaceLocation, MAX_PLACE_COUNT } from '@/core/places/places';
+import { describePlaceLocation, MAX_PLACE_COUNT, mergePlaces } from '@/core/places/places';
 import { buildPlace, DENVER } from '@/dev/fakes/records/places';
 
 it.each(['Mum\'s "cabin"', '100%', '東京', '🏠'.repeat(40)])('accepts the name %s', (name) => {
@@ -35,4 +35,32 @@ it.each([
   ['Home', '38.70°N 95.20°W', undefined],
 ])('describes the location of %s as "%s"', (name, expectedText, nearestTown) => {
   expect(describePlaceLocation(buildPlace(0, name), nearestTown)).toBe(expectedText);
+});
+
+describe('mergePlaces', () => {
+  const HOME = buildPlace(1, 'Home');
+  const CABIN = buildPlace(MAX_PLACE_COUNT, 'Cabin');
+  const SERVER_PLACES = { places: [HOME], useSavedPlaceId: HOME.id };
+
+  it("prefers the phone's alert location", () => {
+    const merged = mergePlaces(SERVER_PLACES, { places: [CABIN], useSavedPlaceId: CABIN.id });
+
+    expect(merged).toEqual({ places: [HOME, CABIN], useSavedPlaceId: CABIN.id });
+  });
+
+  it("replaces an alert location with the phone's place at the same coordinates", () => {
+    const duplicate = { ...HOME, id: CABIN.id };
+
+    const merged = mergePlaces(SERVER_PLACES, { places: [duplicate], useSavedPlaceId: null });
+
+    expect(merged).toEqual({ places: [duplicate], useSavedPlaceId: duplicate.id });
+  });
+
+  it("drops the server's last place to stay within the limit", () => {
+    const places = Array.from({ length: MAX_PLACE_COUNT }, (_, index) => buildPlace(index));
+
+    const merged = mergePlaces({ places, useSavedPlaceId: null }, { places: [CABIN], useSavedPlaceId: null });
+
+    expect(merged.places).toEqual([...places.slice(0, -1), CABIN]);
+  });
 });

@@ -17,8 +17,10 @@ export function usePermission(name: string, service: PermissionService): Permiss
   const { data: state } = useQuery({ queryKey: ['permission', name], queryFn: () => service.getPermission() });
 
   const requestPermission = useCallback(async () => {
-    if (state === 'denied') await Linking.openSettings();
-    else queryClient.setQueryData(['permission', name], await service.requestPermission());
+    if (state === 'denied') return Linking.openSettings();
+    queryClient.setQueryData(['permission', name], await service.requestPermission());
+    // One request can grant several permissions: background location includes foreground location.
+    void queryClient.invalidateQueries({ queryKey: ['permission'], predicate: ({ queryKey }) => queryKey[1] !== name });
   }, [state, queryClient, name, service]);
 
   return { state, requestPermission };

@@ -138,3 +138,14 @@ it('does not name the current location as the alert location while location is o
 
   expect(screen.getByText('Location is off. Choose a place.')).toBeOnTheScreen();
 });
+
+it('uses the current location once the background request has also granted foreground location', async () => {
+  await renderAlerts(PATH, ({ location, background }) => {
+    location.permission = background.permission = 'requestable';
+    background.requestPermission = async () => (location.permission = background.permission = 'granted');
+  });
+
+  await pressControl('button', /Always allow location/);
+
+  expect(screen.getByText('Current location')).toBeOnTheScreen();
+});

@@ -13,11 +13,13 @@ describe('iOS', () => {
     expect(listMatches(modes, /<string>(.*?)</g)).toEqual(['fetch', 'location', 'processing']);
   });
 
-  it('explains only location, and the local network that the dev client removes from release builds', () => {
+  it('explains only location, motion, and the local network that the dev client removes from release builds', () => {
     expect(listMatches(readInfoPlist(), /<key>NS(\w+)UsageDescription/g)).toEqual([
       'LocalNetwork',
       'LocationAlwaysAndWhenInUse',
       'LocationWhenInUse',
+      // expo-location always links Core Motion, and App Store Connect then requires this key (ITMS-90683).
+      'Motion',
     ]);
   });
 

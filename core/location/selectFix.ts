@@ -9,9 +9,9 @@ const MIN_DISTANCE_KM = 0.25;
 export const FIX_RENEWAL_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Keeps `currentFix` unless `newFix` differs enough to be worth a render and an upload. */
-export function selectFix(currentFix: Fix | null, newFix: Fix | null): Fix | null {
+export function selectFix(currentFix: Fix | null, newFix: Fix | null, minDistanceKm = MIN_DISTANCE_KM): Fix | null {
   if (!currentFix || !newFix) return currentFix ?? newFix;
-  const hasMoved = computeDistanceKm(currentFix, newFix) >= MIN_DISTANCE_KM;
+  const hasMoved = computeDistanceKm(currentFix, newFix) >= minDistanceKm;
   // Math.abs allows for a clock that was set back.
   return hasMoved || Math.abs(newFix.time - currentFix.time) >= FIX_RENEWAL_INTERVAL_MS ? newFix : currentFix;
 }

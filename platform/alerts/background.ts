@@ -1,10 +1,12 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import type { FixReader } from '@/core/alerts/backgroundWork';
 import type { BackgroundService } from '@/core/alerts/services';
 import type { Fix } from '@/core/location/locationService';
+import { selectFix } from '@/core/location/selectFix';
 import { createSerialQueue } from '@/core/serialQueue';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import { waitForDelay } from '@/core/waitForDelay';
@@ -17,11 +19,13 @@ export const COLLECTION_TASK_NAME = 'alertCollection';
 // The shortest that either system allows. Neither promises to keep to it.
 const COLLECTION_INTERVAL_MINUTES = 15;
 const FIX_TIMEOUT_MS = 8 * SECOND_MS;
+const MIN_DISTANCE_M = 750;
 
 const LOCATION_OPTIONS: Location.LocationTaskOptions = {
   // Wi-Fi and cell positions, without GPS. A radar pixel is about 1 km wide.
   accuracy: Location.Accuracy.Balanced,
-  distanceInterval: 750,
+  // Since 16.4, iOS suspends an app that sets a distance filter without showing the blue location indicator.
+  distanceInterval: Platform.select({ android: MIN_DISTANCE_M }),
   timeInterval: 5 * MINUTE_MS,
   // iOS does not resume paused updates, and the library's real default is true.
   pausesUpdatesAutomatically: false,
@@ -70,9 +74,14 @@ async function requestCurrentFix(): Promise<Fix | null> {
 
 /** Must run when the bundle loads, because the system starts a task without rendering the app. */
 export function defineBackgroundTasks(handleWake: (readFix: FixReader) => Promise<boolean>): void {
+  let lastHandledFix: Fix | null = null;
   TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(LOCATION_TASK_NAME, async ({ data }) => {
     const newestLocation = data?.locations?.at(-1);
-    await handleWake(async () => (newestLocation ? convertLocation(newestLocation) : null));
+    const fix = newestLocation ? convertLocation(newestLocation) : null;
+    // Without a distance filter, iOS can report every second.
+    if (fix && selectFix(lastHandledFix, fix, MIN_DISTANCE_M / 1000) !== fix) return;
+    lastHandledFix = fix ?? lastHandledFix;
+    await handleWake(async () => fix);
   });
 
   TaskManager.defineTask(COLLECTION_TASK_NAME, async () => {

@@ -1,7 +1,9 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
+import { FIX_RENEWAL_INTERVAL_MS } from '@/core/location/selectFix';
 import type { FakeNotifications } from '@/dev/fakes/alerts';
 import { createFakeCoreServices } from '@/dev/fakes/coreServices';
 import { buildPushedAlert, SEVERE_ALERT } from '@/dev/fakes/records/alerts';
@@ -30,8 +32,8 @@ jest.mock('@/platform/alerts/notifications', () => ({
 
 beforeEach(() => jest.clearAllMocks());
 
-function buildLocation(latitude: number) {
-  return { coords: { latitude, longitude: -95 }, timestamp: Date.now() } as Location.LocationObject;
+function buildLocation(latitude: number, timestamp = Date.now()) {
+  return { coords: { latitude, longitude: -95 }, timestamp } as Location.LocationObject;
 }
 
 /** Starts as the system does for a task: nothing is rendered and the stored state has not been read. */
@@ -56,6 +58,21 @@ it('uploads the newest fix of a location update before it collects alerts', asyn
     { body: { lat: 39 } },
     { route: 'POST /push/collections' },
   ]);
+});
+
+it.each([
+  ['ignores an update 700 m away', 39.0063, 0, 0],
+  ['handles an update 800 m away', 39.0072, 0, 1],
+  ['handles a later update at the same position', 39, FIX_RENEWAL_INTERVAL_MS, 1],
+])('%s', async (_name, latitude, delayMs, expectedCount) => {
+  const { http } = await launchInBackground();
+  await runTask(LOCATION_TASK_NAME, { locations: [buildLocation(39)] });
+  http.requests.length = 0;
+
+  await runTask(LOCATION_TASK_NAME, { locations: [buildLocation(latitude, Date.now() + delayMs)] });
+
+  expect(http.listRequests('PUT /devices/me/location')).toHaveLength(expectedCount);
+  expect(http.listRequests('POST /push/collections')).toHaveLength(expectedCount);
 });
 
 it.each([LOCATION_TASK_NAME, COLLECTION_TASK_NAME])('shows the waiting alerts when %s runs', async (taskName) => {
@@ -89,6 +106,13 @@ it('asks for low-power location updates that iOS does not pause', async () => {
     LOCATION_TASK_NAME,
     expect.objectContaining({ accuracy: 'balanced', pausesUpdatesAutomatically: false }),
   );
+});
+
+it('sets a distance filter only on Android, because iOS would suspend the app', async () => {
+  await backgroundService.setBackgroundWork({ tracksLocation: true, collectsAlerts: true });
+
+  const options = jest.mocked(Location.startLocationUpdatesAsync).mock.lastCall?.[1];
+  expect(options?.distanceInterval).toBe(Platform.OS === 'android' ? 750 : undefined);
 });
 
 it('asks for the collection task every 15 minutes', async () => {

@@ -2,10 +2,7 @@ from datetime import timedelta
 
 from tests.support.alerts import create_events
 from tests.support.devices import register_device
-
-
-async def collect_alerts(client, device):
-    return (await client.post("/push/collections", headers=device.headers)).raise_for_status().json()["alerts"]
+from tests.support.push import collect_alerts
 
 
 async def acknowledge_alert(client, device, alert):

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Request
 from limits import RateLimitItemPerHour
 from sqlalchemy import update
 
+from rainsweep.alerts.rain.relocation import withdraw_rain_alert_on_move
 from rainsweep.api.dependencies import CurrentRuntime, RequestSession
 from rainsweep.api.rate_limit import enforce_rate_limit, get_client_address
 from rainsweep.api.tokens import create_token
@@ -34,11 +35,15 @@ async def get_device(device: CurrentDevice) -> Device:
 
 
 @router.put("/me/location", status_code=204)
-async def update_device_location(fix: LocationFix, device: CurrentDevice, runtime: CurrentRuntime) -> None:
+async def update_device_location(
+    fix: LocationFix, device: CurrentDevice, session: RequestSession, runtime: CurrentRuntime
+) -> None:
     """Replace the stored fix, unless the stored one is newer."""
-    fix_at = runtime.get_time() - timedelta(seconds=fix.age_seconds)
+    now = runtime.get_time()
+    fix_at = now - timedelta(seconds=fix.age_seconds)
     if device.last_fix_at is None or fix_at >= device.last_fix_at:
-        device.last_lat, device.last_lon, device.last_fix_at = fix.lat, fix.lon, fix_at
+        async with withdraw_rain_alert_on_move(session, device.id, now):
+            device.last_lat, device.last_lon, device.last_fix_at = fix.lat, fix.lon, fix_at
 
 
 @router.put("/me/locale", status_code=204)

@@ -1,7 +1,8 @@
 from fastapi import APIRouter
 from sqlalchemy import delete, select
 
-from rainsweep.api.dependencies import RequestSession
+from rainsweep.alerts.rain.relocation import withdraw_rain_alert_on_move
+from rainsweep.api.dependencies import CurrentRuntime, RequestSession
 from rainsweep.devices.auth import CurrentDevice
 from rainsweep.places.models import PlaceRow
 from rainsweep.places.schemas import Place, SavedPlaces
@@ -22,7 +23,9 @@ async def get_saved_places(device: CurrentDevice, session: RequestSession) -> Sa
 
 
 @router.put("", status_code=204)
-async def replace_saved_places(saved_places: SavedPlaces, device: CurrentDevice, session: RequestSession) -> None:
+async def replace_saved_places(
+    saved_places: SavedPlaces, device: CurrentDevice, session: RequestSession, runtime: CurrentRuntime
+) -> None:
     """Replace all of the device's places. The phone edits its own copy, also offline, and can repeat this request."""
     row_by_client_id = {
         place.id: PlaceRow(
@@ -35,8 +38,9 @@ async def replace_saved_places(saved_places: SavedPlaces, device: CurrentDevice,
         )
         for place in saved_places.places
     }
-    await session.execute(delete(PlaceRow).where(PlaceRow.device_id == device.id))
-    session.add_all(row_by_client_id.values())
-    await session.flush()
-    alert_place_id = saved_places.use_saved_place_id
-    device.use_saved_place_id = row_by_client_id[alert_place_id].id if alert_place_id else None
+    async with withdraw_rain_alert_on_move(session, device.id, runtime.get_time()):
+        await session.execute(delete(PlaceRow).where(PlaceRow.device_id == device.id))
+        session.add_all(row_by_client_id.values())
+        await session.flush()
+        alert_place_id = saved_places.use_saved_place_id
+        device.use_saved_place_id = row_by_client_id[alert_place_id].id if alert_place_id else None

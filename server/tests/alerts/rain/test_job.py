@@ -1,12 +1,17 @@
 import re
 from math import nan
+from uuid import uuid4
 
 import pytest
 
 from rainsweep.push.gateway import get_push_gateway
-from tests.support.alerts import list_pushed_alerts, list_pushed_titles, run_job_chain, update_prefs
+from tests.support.alerts import list_pushed_alerts, list_pushed_titles, move_device, run_job_chain, update_prefs
+from tests.support.push import collect_alerts
 from tests.support.radar import build_rain_band, store_radar_frames
 from tests.support.rain import stub_minute_forecast
+
+TOPEKA = (39.05, -95.68)
+DENVER = (39.74, -104.99)
 
 
 @pytest.fixture
@@ -21,12 +26,14 @@ def check_rain(runtime, clock, device, monkeypatch):
     return advance_and_check
 
 
-async def collect_alerts(client, device):
-    return (await client.post("/push/collections", headers=device.headers)).json()["alerts"]
+async def upload_alert_place(client, device, lat, lon):
+    place = {"id": str(uuid4()), "name": "Home", "lat": lat, "lon": lon, "createdAt": "2026-07-28T11:00:00Z"}
+    body = {"places": [place], "useSavedPlaceId": place["id"]}
+    (await client.put("/places", json=body, headers=device.headers)).raise_for_status()
 
 
 async def test_approaching_band_on_radar_alerts(runtime, device):
-    await store_radar_frames(runtime, 39.05, -95.68, build_rain_band(arrival_minutes=15, duration_minutes=30))
+    await store_radar_frames(runtime, *TOPEKA, build_rain_band(arrival_minutes=15, duration_minutes=30))
 
     await run_job_chain(runtime, "match_rain_alerts")
 
@@ -54,7 +61,7 @@ async def test_fix_older_than_3_h_is_skipped(runtime, check_rain, fix_age_minute
 
 
 async def test_chosen_place_never_gets_too_old(runtime, check_rain, choose_place):
-    await choose_place("Home", 39.05, -95.68)
+    await choose_place("Home", *TOPEKA)
 
     await check_rain(after_minutes=10_000)
 
@@ -139,3 +146,59 @@ async def test_undelivered_alert_stays_while_the_forecast_is_unavailable(client,
     await check_rain(after_minutes=10, mm_per_hr=nan)
 
     assert [alert["title"] for alert in await collect_alerts(client, device)] == ["Moderate rain in 15 min"]
+
+
+@pytest.mark.parametrize(("lat", "expected_count"), [(39.076, 1), (39.078, 0)], ids=["2.9 km", "3.1 km"])
+async def test_move_beyond_3_km_withdraws_the_undelivered_alert(client, device, check_rain, lat, expected_count):
+    await check_rain(outcome="accepted")
+
+    await move_device(client, device, lat=lat)
+
+    assert len(await collect_alerts(client, device)) == expected_count
+
+
+async def test_alert_withdrawn_by_a_move_does_not_block_the_next_one(client, runtime, device, check_rain):
+    await check_rain(outcome="accepted")
+    await move_device(client, device, *DENVER)
+
+    await check_rain(after_minutes=5, minutes=(12, 20))
+
+    assert list_pushed_titles(runtime) == ["Moderate rain in 25 min", "Moderate rain in 12 min"]
+
+
+async def test_move_keeps_the_cooldown_of_a_delivered_alert(client, runtime, device, check_rain):
+    await check_rain()
+    await move_device(client, device, *DENVER)
+
+    await check_rain(after_minutes=5)
+
+    assert len(list_pushed_titles(runtime)) == 1
+
+
+async def test_move_keeps_the_alert_for_a_chosen_place(client, device, check_rain):
+    await upload_alert_place(client, device, *TOPEKA)
+    await check_rain(outcome="accepted")
+
+    await move_device(client, device, *DENVER)
+
+    assert len(await collect_alerts(client, device)) == 1
+
+
+@pytest.mark.parametrize(("position", "expected_count"), [(TOPEKA, 1), (DENVER, 0)], ids=["same", "distant"])
+async def test_choosing_a_distant_place_withdraws_the_alert(client, device, check_rain, position, expected_count):
+    await upload_alert_place(client, device, *TOPEKA)
+    await check_rain(outcome="accepted")
+
+    await upload_alert_place(client, device, *position)
+
+    assert len(await collect_alerts(client, device)) == expected_count
+
+
+async def test_deleting_the_only_alert_location_withdraws_the_alert(client, device, check_rain, update_device):
+    await update_device(last_lat=None, last_lon=None, last_fix_at=None)
+    await upload_alert_place(client, device, *TOPEKA)
+    await check_rain(outcome="accepted")
+
+    await client.put("/places", json={"places": [], "useSavedPlaceId": None}, headers=device.headers)
+
+    assert await collect_alerts(client, device) == []

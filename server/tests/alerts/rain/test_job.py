@@ -202,3 +202,12 @@ async def test_deleting_the_only_alert_location_withdraws_the_alert(client, devi
     await client.put("/places", json={"places": [], "useSavedPlaceId": None}, headers=device.headers)
 
     assert await collect_alerts(client, device) == []
+
+
+@pytest.mark.parametrize(("start_minute", "expected"), [(30, ["Moderate rain in 30 min"]), (31, [])])
+async def test_undelivered_alert_is_withdrawn_beyond_the_lead_time(client, device, check_rain, start_minute, expected):
+    await check_rain(outcome="accepted")
+
+    await check_rain(after_minutes=5, outcome="accepted", minutes=(start_minute, 60))
+
+    assert [alert["title"] for alert in await collect_alerts(client, device)] == expected

@@ -52,13 +52,13 @@ def match_rain(
     is_available = np.isfinite(forecasts.mm_per_hr[:, :2]).all(axis=1)
     for index in np.flatnonzero(is_available).tolist():
         recipient, is_snow = recipients[index], bool(forecasts.is_snow[index])
-        upcoming_run = runs.get_run(index) if runs.start_minute[index] > 0 else None
+        upcoming_run = runs.get_run(index) if 0 < runs.start_minute[index] <= recipient.lead_minutes else None
         suppression = decision.suppression_by_device_id.get(recipient.device_id)
         if suppression and suppression.is_blocking(now):
             if suppression.alert_delivered_at is None:
                 revision = _build_draft(recipient, upcoming_run, is_snow, now) if upcoming_run else None
                 decision.revision_by_device_id[recipient.device_id] = revision
-        elif upcoming_run and upcoming_run.start_minute <= recipient.lead_minutes:
+        elif upcoming_run:
             decision.drafts.append(_build_draft(recipient, upcoming_run, is_snow, now))
     return decision
 

@@ -1,6 +1,8 @@
 from datetime import timedelta
 
-from tests.support.alerts import create_events
+import pytest
+
+from tests.support.alerts import create_events, update_prefs
 from tests.support.devices import register_device
 from tests.support.push import collect_alerts
 
@@ -47,3 +49,31 @@ async def test_expired_alert_is_not_collected_even_while_the_worker_is_down(clie
     clock.advance_time(minutes=30)
 
     assert await collect_alerts(client, device) == []
+
+
+@pytest.mark.parametrize(("is_enabled", "expected_count"), [(True, 1), (False, 0)])
+@pytest.mark.parametrize(
+    ("kind", "switch"),
+    [
+        ("severe", "severe"),
+        ("rain", "rain"),
+        ("quake", "quake"),
+        ("tropical", "tropicalFormed"),
+        ("tropical", "tropicalUpgraded"),
+        ("tropical", "tropicalDowngraded"),
+    ],
+)
+async def test_pending_alert_follows_its_switch(client, runtime, device, kind, switch, is_enabled, expected_count):
+    await create_events(runtime, device, kind=kind)
+
+    await update_prefs(client, device, **{switch: is_enabled})
+
+    assert len(await collect_alerts(client, device)) == expected_count
+
+
+async def test_test_alert_is_collected_while_every_kind_is_off(client, device):
+    await update_prefs(client, device, severe=False, rain=False, quake=False)
+
+    await client.post("/alerts/test", headers=device.headers)
+
+    assert [alert["kind"] for alert in await collect_alerts(client, device)] == ["test"]

@@ -97,12 +97,12 @@ async def test_backlog_of_offline_devices_does_not_hide_a_new_alert(runtime, gat
 
 
 async def test_severe_warning_is_sent_before_older_alerts(runtime, device):
-    await create_events(runtime, device, kind="tropical")
+    await create_events(runtime, device, kind="quake")
     await create_events(runtime, device, kind="severe")
 
     await run_job_chain(runtime, "send_alerts")
 
-    assert [alert.kind for alert in list_pushed_alerts(runtime)] == ["severe", "tropical"]
+    assert [alert.kind for alert in list_pushed_alerts(runtime)] == ["severe", "quake"]
 
 
 async def test_master_switch_stops_an_alert_that_is_already_pending(client, runtime, gateway, device):
@@ -116,6 +116,7 @@ async def test_master_switch_stops_an_alert_that_is_already_pending(client, runt
 
 @pytest.mark.parametrize(("kind", "expected"), [("rain", True), ("tropical", True), ("quake", True), ("severe", False)])
 async def test_quiet_hours_silence_everything_but_severe_warnings(client, runtime, device, kind, expected):
+    await update_prefs(client, device, tropicalFormed=True)
     await update_prefs(client, device, quietHours=True, quietStartMin=10 * 60, quietEndMin=12 * 60)
     await create_events(runtime, device, kind=kind)
 

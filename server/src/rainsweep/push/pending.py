@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, tuple_, update
+from sqlalchemy import Select, case, func, or_, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.alerts.events import IS_PENDING
@@ -19,6 +19,22 @@ from rainsweep.devices.models import DeviceRow
 from rainsweep.push.schemas import MAX_ALERTS_PER_MESSAGE, PendingAlerts, PushedAlert
 
 KINDS_EXEMPT_FROM_QUIET_HOURS = ("severe", "test")
+
+# A switch can be turned off after the match. The test alert has none.
+IS_KIND_ENABLED = case(
+    {
+        "severe": apply_default(AlertPrefsRow.severe),
+        "rain": apply_default(AlertPrefsRow.rain),
+        "quake": apply_default(AlertPrefsRow.quake),
+        "tropical": or_(
+            apply_default(AlertPrefsRow.tropical_formed),
+            apply_default(AlertPrefsRow.tropical_upgraded),
+            apply_default(AlertPrefsRow.tropical_downgraded),
+        ),
+    },
+    value=AlertEventRow.kind,
+    else_=True,
+)
 
 
 class PendingEvent(NamedTuple):
@@ -61,7 +77,7 @@ def select_pending_events(now: datetime) -> Select[*tuple[Any, ...]]:
             apply_default(AlertPrefsRow.quiet_end_min),
         )
         .join(AlertEventRow, AlertEventRow.device_id == DeviceRow.id)
-        .where(IS_PENDING, AlertEventRow.expires_at > now)
+        .where(IS_PENDING, AlertEventRow.expires_at > now, IS_KIND_ENABLED)
         .order_by(AlertEventRow.kind != "severe", AlertEventRow.sequence_number)
     )
 

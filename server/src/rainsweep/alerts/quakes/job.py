@@ -1,29 +1,39 @@
 import asyncio
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.alerts.events import insert_events, load_alerted_keys
 from rainsweep.alerts.models import AlertPrefsRow
+from rainsweep.alerts.quakes.revisions import revise_undelivered_events
 from rainsweep.alerts.quakes.rule import QuakeRecipient, is_recent_earthquake, match_quakes
 from rainsweep.alerts.recipients import ALERT_LAT, ALERT_LON, apply_default, select_recipients
 from rainsweep.devices.models import DeviceRow
 from rainsweep.jobs.job import Job, JobResult
 from rainsweep.layers.quakes.feed import QUAKES_FEED
+from rainsweep.layers.quakes.schemas import QuakeRecord
 from rainsweep.runtime import Runtime
 
 
 async def match_quake_alerts(runtime: Runtime, session: AsyncSession) -> JobResult:
     now = runtime.get_time()
     snapshot = await QUAKES_FEED.load_snapshot(session)
-    quakes = [quake for quake in snapshot.records if is_recent_earthquake(quake, now)] if snapshot else []
+    quakes = snapshot.records if snapshot else []
+    # Renewal comes first, or a quake that returns under another id would alert twice.
+    withdrawn_count, renewed_count = await revise_undelivered_events(session, quakes, now)
+    recent_quakes = [quake for quake in quakes if is_recent_earthquake(quake, now)]
+    alert_count = renewed_count + await _insert_new_events(session, recent_quakes, now)
+    counts = {"quake_count": len(recent_quakes), "alert_count": alert_count, "withdrawn_count": withdrawn_count}
+    return JobResult(counts, has_new_data=alert_count > 0)
+
+
+async def _insert_new_events(session: AsyncSession, quakes: list[QuakeRecord], now: datetime) -> int:
     if not quakes:
-        return JobResult({"quake_count": 0, "alert_count": 0})
+        return 0
     recipients = await _load_recipients(session, max(quake.mag for quake in quakes))
     alerted_keys = await load_alerted_keys(session, "quake", (quake_id for quake in quakes for quake_id in quake.ids))
     drafts = await asyncio.to_thread(match_quakes, quakes, recipients, alerted_keys, now)
-    alert_count = await insert_events(session, drafts, now)
-    return JobResult({"quake_count": len(quakes), "alert_count": alert_count}, has_new_data=alert_count > 0)
+    return await insert_events(session, drafts, now)
 
 
 async def _load_recipients(session: AsyncSession, max_magnitude: float) -> list[QuakeRecipient]:

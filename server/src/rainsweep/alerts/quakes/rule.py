@@ -31,8 +31,20 @@ class QuakeRecipient(NamedTuple):
     uses_24_hour_clock: bool
 
 
+class UndeliveredEvent(NamedTuple):
+    id: UUID
+    quake_id: str
+    is_withdrawn: bool
+    min_magnitude: float
+
+
+class EventRevisions(NamedTuple):
+    withdrawn_ids: list[UUID]
+    renewed_ids: list[UUID]
+
+
 def is_recent_earthquake(quake: QuakeRecord, now: datetime) -> bool:
-    return quake.type == "earthquake" and now - quake.time <= MAX_QUAKE_AGE
+    return _is_earthquake(quake) and now - quake.time <= MAX_QUAKE_AGE
 
 
 def match_quakes(
@@ -53,6 +65,24 @@ def match_quakes(
                 drafts.append(_build_draft(quake, recipients[index], float(distances_km[index]), now))
             known_keys.update(keys)
     return drafts
+
+
+def find_event_revisions(events: Sequence[UndeliveredEvent], quakes: Sequence[QuakeRecord]) -> EventRevisions:
+    """An event qualifies while `quakes` lists its earthquake, under any id, with at least the device's minimum."""
+    magnitude_by_id = {quake_id: quake.mag for quake in filter(_is_earthquake, quakes) for quake_id in quake.ids}
+    revisions = EventRevisions([], [])
+    for event in events:
+        magnitude = magnitude_by_id.get(event.quake_id)
+        is_qualified = magnitude is not None and magnitude >= event.min_magnitude
+        if is_qualified and event.is_withdrawn:
+            revisions.renewed_ids.append(event.id)
+        elif not is_qualified and not event.is_withdrawn:
+            revisions.withdrawn_ids.append(event.id)
+    return revisions
+
+
+def _is_earthquake(quake: QuakeRecord) -> bool:
+    return quake.type == "earthquake"
 
 
 def _build_draft(quake: QuakeRecord, recipient: QuakeRecipient, distance_km: float, now: datetime) -> AlertDraft:

@@ -1,5 +1,6 @@
 import asyncio
 
+import httpx
 import pytest
 from sqlalchemy import event
 from sqlalchemy.exc import OperationalError
@@ -27,6 +28,19 @@ async def test_failed_commit_is_not_reported_as_success(client, runtime):
         raise OperationalError("COMMIT", None, ConnectionError())
 
     assert (await client.post("/devices", json={"platform": "ios"})).status_code == 503
+
+
+async def test_unhandled_exception_gives_an_error_body_without_its_text(app):
+    @app.get("/failure")
+    async def raise_error():
+        raise RuntimeError("lat=39.048")
+
+    transport = httpx.ASGITransport(app, raise_app_exceptions=False)
+    async with httpx.AsyncClient(transport=transport, base_url="http://api.test") as client:
+        response = await client.get("/failure")
+
+    assert response.status_code == 500
+    assert response.json() == {"code": "internal_error", "message": "The server failed to handle the request."}
 
 
 async def test_more_concurrent_requests_than_pooled_connections_succeed(client, device):

@@ -80,3 +80,8 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
         logger.error("database_unavailable", error=str(error))
         return build_error_response(503, "database_unavailable", "The database is unavailable.")
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+        """Starlette raises `error` again after the response, so uvicorn logs its traceback."""
+        return build_error_response(500, "internal_error", "The server failed to handle the request.")

@@ -1,9 +1,11 @@
 from datetime import UTC, datetime
 
-from pydantic import BaseModel, NonNegativeFloat, field_validator
+from pydantic import NonNegativeFloat, field_validator
+
+from rainsweep.setting_types import SettingsSection
 
 
-class ForecastSettings(BaseModel):
+class ForecastSettings(SettingsSection):
     # The address of one GFS file, as a format string of `cycle` (a datetime) and `step` (hours).
     url_template: str | None = None
     # The default stays under the 120 requests a minute that NOMADS allows.

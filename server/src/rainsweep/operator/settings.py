@@ -1,11 +1,12 @@
 from typing import Literal
 
-from pydantic import BaseModel, EmailStr, Field, SecretStr, field_validator
+from pydantic import EmailStr, Field, SecretStr, field_validator
 
 from rainsweep.operator.passwords import validate_password_hash
+from rainsweep.setting_types import SettingsSection
 
 
-class MailSettings(BaseModel):
+class MailSettings(SettingsSection):
     host: str
     port: int = Field(default=587, ge=1, le=65_535)
     encryption: Literal["starttls", "tls", "none"] = "starttls"
@@ -15,7 +16,7 @@ class MailSettings(BaseModel):
     recipient: EmailStr
 
 
-class OperatorSettings(BaseModel):
+class OperatorSettings(SettingsSection):
     # Without a hash nobody can sign in.
     password_hash: SecretStr | None = None
     # Without it no failure mail is sent.

@@ -1,8 +1,10 @@
-from pydantic import BaseModel, Field, NonNegativeFloat, PositiveInt
+from pydantic import Field, NonNegativeFloat, PositiveInt
+
+from rainsweep.setting_types import SettingsSection, UpstreamUrl
 
 
-class RadarSettings(BaseModel):
-    index_url: str = "https://api.rainviewer.com/public/weather-maps.json"
+class RadarSettings(SettingsSection):
+    index_url: UpstreamUrl = "https://api.rainviewer.com/public/weather-maps.json"
     tile_size: int = Field(default=512, ge=256, le=512, multiple_of=256)
     # Above zoom 7 the provider answers HTTP 200 with an error image.
     zoom: int = Field(default=6, ge=5, le=7)

@@ -63,6 +63,25 @@ def test_street_address_gives_its_town(query, expected):
     assert list_labels(query)[0] == expected
 
 
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("CA 94103", "San Francisco, California 94103, United States"),
+        ("KS 66603", "Topeka, Kansas 66603, United States"),
+        ("Kansas 66603, United States", "Topeka, Kansas 66603, United States"),
+        ("New York 12207", "Albany, New York 12207, United States"),
+        ("PR 00901", "San Juan, Puerto Rico 00901, United States"),
+    ],
+)
+def test_state_and_zip_code_give_the_zip_code(query, expected):
+    assert list_labels(query) == [expected]
+
+
+@pytest.mark.parametrize("query", ["CA 99999", "CA 66603"])
+def test_state_abbreviation_before_a_wrong_zip_code_is_not_the_start_of_a_town(query):
+    assert find_locations(query) == []
+
+
 @pytest.mark.parametrize(("query", "expected"), [("texas", "Houston"), ("Hawaii", "Honolulu"), ("japan", "Tokyo")])
 def test_state_or_country_gives_its_largest_town(query, expected):
     assert find_locations(query)[0].name == expected

@@ -7,6 +7,7 @@ from rainsweep.geocoding.coordinates import format_coordinates, parse_coordinate
 from rainsweep.geocoding.gazetteer import read_gazetteer
 from rainsweep.geocoding.names import build_search_key, join_search_key, split_words
 from rainsweep.geocoding.schemas import GeocodingResult
+from rainsweep.geocoding.states import is_state_abbreviation, read_state_name_by_key
 from rainsweep.geocoding.tables import PrefixIndex, read_table
 from rainsweep.geocoding.town_matching import TownMatches, read_town_matcher
 from rainsweep.geocoding.town_ranking import rank_towns
@@ -43,6 +44,9 @@ def _search_interpretations(query: str, origin: Coordinates | None) -> Iterator[
         words = zip_code_match.string[: zip_code_match.start()].split()
         for town_words in [words, *_list_address_suffixes(query, words)]:
             yield _find_zip_codes(zip_code_match[1], town_words)
+        # With a mistyped ZIP code, "CA" is still not the start of "Cairo".
+        if is_state_abbreviation(join_search_key(words)):
+            return
     if words:
         matcher = read_town_matcher()
         yield _build_results(matcher.match_prefix(words), origin)
@@ -67,10 +71,12 @@ def _build_results(matches: TownMatches, origin: Coordinates | None) -> list[Geo
 
 
 def _find_zip_codes(prefix: str, preceding_words: list[str]) -> list[GeocodingResult]:
-    """`preceding_words` must name the code's town: "Paris 75001" is not the ZIP code of Addison, Texas."""
+    """`preceding_words` must name the code's town or state: "Paris 75001" is not the ZIP code of Addison, Texas."""
     rows, _ = read_zip_code_index().find_rows(prefix)
+    preceding_key = join_search_key(preceding_words)
+    preceding_state_name = read_state_name_by_key().get(preceding_key)
     return [
         GeocodingResult(name=name, region=f"{state_name} {zip_code.decode()}, United States", lat=lat, lon=lon)
         for zip_code, name, state_name, lat, lon in rows.tolist()
-        if not preceding_words or join_search_key(preceding_words).startswith(build_search_key(name))
+        if not preceding_words or state_name == preceding_state_name or preceding_key.startswith(build_search_key(name))
     ][:MAX_RESULT_COUNT]

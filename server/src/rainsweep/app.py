@@ -11,6 +11,7 @@ from starlette.types import Lifespan
 from rainsweep.alerts.router import router as alerts_router
 from rainsweep.api.access_log import AccessLogMiddleware
 from rainsweep.api.errors import ErrorBody, register_error_handlers
+from rainsweep.api.no_store import NoStoreMiddleware
 from rainsweep.api.rate_limit import RateLimitMiddleware
 from rainsweep.devices.router import router as devices_router
 from rainsweep.forecast.router import router as forecast_router
@@ -66,6 +67,7 @@ def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     )
     register_error_handlers(app)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RepeatedLayerRequestMiddleware)
     app.add_middleware(RateLimitMiddleware)
     app.add_middleware(AccessLogMiddleware)

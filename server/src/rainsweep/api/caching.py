@@ -1,4 +1,4 @@
-"""Public responses that are serialized and compressed once, and revalidated with an ETag."""
+"""Responses that are serialized and compressed once. Public ones are revalidated with an ETag."""
 
 import gzip
 import hashlib
@@ -26,10 +26,19 @@ def encode_json_body(model: BaseModel) -> EncodedBody:
 
 
 def build_public_response(request: Request, body: EncodedBody, max_age_seconds: int) -> Response:
-    """Shared caches may store the result, so it must hold nothing personal or premium."""
+    """Any cache may store the result, so neither it nor its URL may hold anything personal or premium."""
     headers = {"ETag": body.etag, "Cache-Control": f"public, max-age={max_age_seconds}", "Vary": "Accept-Encoding"}
     if body.etag in request.headers.get("if-none-match", ""):
         return Response(status_code=304, headers=headers)
+    return _build_response(request, body, headers)
+
+
+def build_private_response(request: Request, body: EncodedBody) -> Response:
+    """For a URL that holds a position or search text. NoStoreMiddleware keeps the result out of caches."""
+    return _build_response(request, body, {})
+
+
+def _build_response(request: Request, body: EncodedBody, headers: dict[str, str]) -> Response:
     if body.gzip_content and "gzip" in request.headers.get("accept-encoding", ""):
         return Response(body.gzip_content, headers={**headers, "Content-Encoding": "gzip"}, media_type=body.media_type)
     return Response(body.content, headers=headers, media_type=body.media_type)

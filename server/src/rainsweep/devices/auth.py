@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Request, Response
+from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.api.dependencies import CurrentRuntime, RequestSession
@@ -23,9 +23,8 @@ async def authenticate_device(
 
 
 async def get_current_device(
-    token: BearerToken, session: RequestSession, runtime: CurrentRuntime, request: Request, response: Response
+    token: BearerToken, session: RequestSession, runtime: CurrentRuntime, request: Request
 ) -> DeviceRow:
-    response.headers["Cache-Control"] = "private, no-store"
     is_write = request.method != "GET"
     device = await authenticate_device(session, runtime.settings, token, should_lock=is_write)
     # The app writes on every launch and background wake, so reads need not lock the row to record activity.

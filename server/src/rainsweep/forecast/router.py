@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
 
-from rainsweep.api.caching import build_public_response, encode_json_body
+from rainsweep.api.caching import build_private_response, encode_json_body
 from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.api.schemas import Coordinates
 from rainsweep.forecast.schemas import Forecast
@@ -17,5 +17,4 @@ async def get_forecast(
 ) -> Response:
     """Current conditions, 48 hours and 10 days for any location, in metric units."""
     forecast = await compute_forecast(runtime, location.lat, location.lon)
-    # The app asks again as soon as rain starts or ends, which its HTTP cache must not answer.
-    return build_public_response(request, encode_json_body(forecast), max_age_seconds=0)
+    return build_private_response(request, encode_json_body(forecast))

@@ -1,8 +1,6 @@
 import asyncio
 from datetime import timedelta
 
-from fastapi import Response
-
 from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.api.errors import UnauthorizedError, UnavailableError
 from rainsweep.api.tokens import CHALLENGE_HEADERS, BearerToken, create_token, verify_token
@@ -31,6 +29,5 @@ async def create_operator_session(runtime: Runtime, password: str) -> OperatorSe
     return OperatorSession(token=token, expires_at=expires_at)
 
 
-async def require_operator(token: BearerToken, runtime: CurrentRuntime, response: Response) -> None:
-    response.headers["Cache-Control"] = "private, no-store"
+async def require_operator(token: BearerToken, runtime: CurrentRuntime) -> None:
     verify_token(runtime.settings, "operator", token)

@@ -2,13 +2,11 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
 
-from rainsweep.api.caching import build_public_response, encode_json_body
+from rainsweep.api.caching import build_private_response, encode_json_body
 from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.watch.conditions import build_conditions
 from rainsweep.watch.radar_tiles import RadarTileService
 from rainsweep.watch.schemas import ConditionsQuery, RadarTileQuery, WatchConditions
-
-TILE_MAX_AGE_SECONDS = 60
 
 router = APIRouter(prefix="/watch", tags=["watch"])
 
@@ -22,7 +20,7 @@ async def get_watch_radar(
     Errors: 503 `radar_pending` while a first download is under way, and 503 `watch_busy`.
     """
     body = await runtime.get_component(RadarTileService).load_tile(query)
-    return build_public_response(request, body, TILE_MAX_AGE_SECONDS)
+    return build_private_response(request, body)
 
 
 @router.get("/conditions", response_model=WatchConditions)
@@ -30,4 +28,4 @@ async def get_watch_conditions(
     request: Request, runtime: CurrentRuntime, query: Annotated[ConditionsQuery, Query()]
 ) -> Response:
     """The weather, the next hour's rain and the most urgent warning, as text. Times are local to the location."""
-    return build_public_response(request, encode_json_body(await build_conditions(runtime, query)), max_age_seconds=0)
+    return build_private_response(request, encode_json_body(await build_conditions(runtime, query)))

@@ -10,14 +10,12 @@ from rainsweep.radar.schemas import RainSummary
 MIN_POSSIBLE_PROBABILITY = 0.2
 
 
-def summarize_forecast(
-    mm_per_hr: FloatArray, probability: FloatArray, is_snow: bool, min_intensity: RainIntensity = "light"
-) -> RainSummary:
+def summarize_forecast(mm_per_hr: FloatArray, probability: FloatArray, is_snow: bool) -> RainSummary:
     """`mm_per_hr` and `probability` hold minutes 0 to 60. Minutes 0 and 1 must be known."""
     if not is_forecast_known(mm_per_hr):
         raise ValueError(f"mm_per_hr must be known in minutes 0 and 1, got {mm_per_hr[:2]}")
     precipitation_type: PrecipitationType = "snow" if is_snow else "rain"
-    run = find_rain_runs([mm_per_hr], [probability], MIN_MM_PER_HR_BY_INTENSITY[min_intensity]).get_run(0)
+    run = find_rain_runs([mm_per_hr], [probability], MIN_MM_PER_HR_BY_INTENSITY["light"]).get_run(0)
     if run:
         return _summarize_run(run, precipitation_type, classify_intensity(get_current_rate(mm_per_hr)))
     peak_probability = float(np.nanmax(probability))

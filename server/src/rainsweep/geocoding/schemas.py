@@ -3,12 +3,11 @@ from typing import Annotated
 from pydantic import BeforeValidator, Field
 
 from rainsweep.api.schemas import Coordinates
-
-# The limit of a saved place's name, so that every result can be saved as it is.
-MAX_NAME_LENGTH = 40
+from rainsweep.places.schemas import MAX_NAME_LENGTH
 
 
 def shorten_name(name: str) -> str:
+    """Every result can then be saved as a place."""
     return name if len(name) <= MAX_NAME_LENGTH else f"{name[: MAX_NAME_LENGTH - 1].rstrip()}…"
 
 

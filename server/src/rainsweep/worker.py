@@ -11,6 +11,7 @@ from rainsweep.forecast.jobs import FORECAST_JOBS
 from rainsweep.jobs.pruning import PRUNE_JOB_LOG
 from rainsweep.jobs.scheduler import schedule_jobs
 from rainsweep.layers.registry import LAYERS
+from rainsweep.operator.failure_mail import MAIL_JOB_FAILURES
 from rainsweep.radar.jobs import RADAR_JOBS
 from rainsweep.runtime import open_runtime
 from rainsweep.services import Services
@@ -21,6 +22,7 @@ JOBS = [
     *FORECAST_JOBS,
     *(job for layer in LAYERS for job in layer.jobs),
     *ALERT_JOBS,
+    MAIL_JOB_FAILURES,
     PRUNE_DEVICES,
     PRUNE_JOB_LOG,
 ]

@@ -7,10 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.alerts.events import IS_MISSED
 from rainsweep.alerts.models import AlertEventRow, BulletinRow
-from rainsweep.alerts.paging import PageRequest, load_page
 from rainsweep.alerts.schemas import AlertEvent, AlertPage
 from rainsweep.alerts.wording import format_title
 from rainsweep.api.errors import NotFoundError
+from rainsweep.api.paging import PageRequest, load_page
 
 SELECT_EVENTS = select(AlertEventRow, BulletinRow.text).outerjoin(
     BulletinRow, BulletinRow.digest == AlertEventRow.bulletin_digest

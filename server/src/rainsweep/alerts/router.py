@@ -8,11 +8,11 @@ from limits import RateLimitItemPerMinute
 from rainsweep.alerts.events import AlertDraft, insert_events
 from rainsweep.alerts.history import load_alert, load_alert_page, store_read_mark
 from rainsweep.alerts.models import AlertPrefsRow
-from rainsweep.alerts.paging import RequestedPage
 from rainsweep.alerts.preferences import DEFAULT_ALERT_PREFS, AlertPrefs
 from rainsweep.alerts.schemas import AlertEvent, AlertPage, AlertStatus
 from rainsweep.alerts.status import build_alert_status
 from rainsweep.api.dependencies import CurrentRuntime, RequestSession
+from rainsweep.api.paging import RequestedPage
 from rainsweep.api.rate_limit import enforce_rate_limit
 from rainsweep.devices.auth import CurrentDevice
 from rainsweep.push.sender import send_device_alerts

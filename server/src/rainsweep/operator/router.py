@@ -6,8 +6,8 @@ from limits import RateLimitItemPerMinute
 from sqlalchemy import case, select
 
 from rainsweep.alerts.models import AlertEventRow, AlertKind
-from rainsweep.alerts.paging import RequestedPage, load_page
 from rainsweep.api.dependencies import CurrentRuntime, RequestSession
+from rainsweep.api.paging import RequestedPage, load_page
 from rainsweep.api.rate_limit import enforce_rate_limit, get_client_address
 from rainsweep.jobs.models import JobRunRow
 from rainsweep.operator.auth import create_operator_session, require_operator

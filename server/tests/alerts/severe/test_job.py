@@ -153,11 +153,11 @@ async def test_device_woken_inside_a_warning_collects_it_before_the_next_run(cli
 async def test_device_without_a_location_collects_its_other_alerts(client, runtime):
     device = await register_device(client)
     await ingest_warnings(runtime, build_warning_feature())
-    await create_events(runtime, device, kind="tropical")
+    await create_events(runtime, device, kind="quake")
 
     response = await client.post("/push/collections", headers=device.headers)
 
-    assert [alert["kind"] for alert in response.json()["alerts"]] == ["tropical"]
+    assert [alert["kind"] for alert in response.json()["alerts"]] == ["quake"]
 
 
 async def test_collection_does_not_repeat_a_delivered_warning(client, runtime, device):

@@ -1,8 +1,7 @@
 import numpy as np
 import pytest
 
-from benchmarks.nowcast.forecaster import compute_point_forecasts
-from rainsweep.nowcast.forecast import build_region_nowcast
+from rainsweep.nowcast.forecast import build_region_nowcast, compute_point_forecasts
 from rainsweep.nowcast.reflectivity import NO_ECHO_DBZ
 from tests.nowcast.weather import FRAME_MINUTES, STORM, build_nowcast, create_storm, find_onset_minute, render_frames
 

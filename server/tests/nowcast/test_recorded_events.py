@@ -5,7 +5,7 @@ import pytest
 
 from benchmarks.nowcast import scoring
 from benchmarks.nowcast.events import list_events
-from benchmarks.nowcast.forecaster import compute_point_forecasts
+from rainsweep.nowcast.forecast import compute_point_forecasts
 
 pytestmark = pytest.mark.recorded
 

@@ -115,6 +115,14 @@ def build_region_nowcast(
     return RegionNowcast(sequence.newest_dbz, sequence.cells_per_pixel_xy, images, displacements, network, cutoffs)
 
 
+def compute_point_forecasts(
+    frames_dbz: ArrayLike, points_yx: ArrayLike, network: Network | None = None
+) -> tuple[FloatArray, FloatArray]:
+    """The scorer's interface: finite forecasts for minutes 1 to 60, from four 1 km frames 10 minutes apart."""
+    nowcast = build_region_nowcast(frames_dbz, (-30, -20, -10, 0), 1, network)
+    return nowcast.forecast_points(points_yx, np.arange(1, 61), mask_unknown=False)
+
+
 def _split_batches(points_yx: FloatArray) -> list[NDArray[np.intp]]:
     """Return batches of point indices in row order, in which sampling the images stays within the CPU cache."""
     indices = np.lexsort(points_yx.T[::-1].astype(np.int16))

@@ -1,4 +1,4 @@
-import { useQuery, type QueryClient } from '@tanstack/react-query';
+import { useQuery, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { getErrorCode } from '@/core/api/errors';
 import type { DataSource } from '@/core/sources/dataSource';
@@ -18,18 +18,23 @@ export interface SourceQuery<Data> {
   refetch(): Promise<unknown>;
 }
 
-/** Loads `source`, and polls it while the screen is active. */
-export function useSourceQuery<Data, Params>(
+/** The query key of `source`, without its last element, the parameters. */
+export function buildSourceKey<Data, Params>(source: DataSource<Data, Params>): QueryKey {
+  return ['source', source.layerId ?? null, source.id];
+}
+
+/** The network half of `useSourceQuery`: it writes the copy on disk but does not read it. */
+export function useSourceRequest<Data, Params>(
   source: DataSource<Data, Params>,
   params: Params,
-  isEnabled = true,
+  isEnabled: boolean,
 ): SourceQuery<Data> {
   const { sourceLoader, files } = useServices();
   const isScreenActive = useIsScreenActive();
   const isOnline = useIsOnline();
 
   const { data, error, refetch } = useQuery({
-    queryKey: ['source', source.layerId ?? null, source.id, params],
+    queryKey: [...buildSourceKey(source), params],
     queryFn: async ({ signal }) => {
       const loadedData = await sourceLoader.loadSource(source, params, signal);
       void writeCachedData(files, source, params, loadedData);
@@ -40,16 +45,38 @@ export function useSourceQuery<Data, Params>(
     refetchInterval: ({ state }) => Math.min(source.refreshIntervalMs, state.error ? RETRY_INTERVAL_MS : Infinity),
   });
 
+  if (!isEnabled) return { data: undefined, errorCode: undefined, refetch };
+  const requestErrorCode = error ? getErrorCode(error) : undefined;
+  return { data, errorCode: isOnline ? requestErrorCode : 'unreachable', refetch };
+}
+
+/** Combines `request` with the `data` to show. A failure is withheld while the disk may still supply data. */
+export function buildSourceQuery<Data>(
+  { errorCode, refetch }: SourceQuery<Data>,
+  data: Data | undefined,
+  isReadingCache: boolean,
+): SourceQuery<Data> {
+  return { data, errorCode: data === undefined && isReadingCache ? undefined : errorCode, refetch };
+}
+
+/** Loads `source`, and polls it while the screen is active. Until it responds, returns the copy on disk. */
+export function useSourceQuery<Data, Params>(
+  source: DataSource<Data, Params>,
+  params: Params,
+  isEnabled = true,
+): SourceQuery<Data> {
+  const { files } = useServices();
+  const request = useSourceRequest(source, params, isEnabled);
+  const needsFallback = isEnabled && request.data === undefined;
+
   const { data: cachedData, isLoading: isReadingCache } = useQuery({
     queryKey: ['cachedSource', source.id, params],
     queryFn: () => readCachedData(files, source, params),
-    enabled: isEnabled && data === undefined,
+    enabled: needsFallback,
     staleTime: 'static',
   });
 
-  if (!isEnabled || (data === undefined && isReadingCache)) return { data: undefined, errorCode: undefined, refetch };
-  const requestErrorCode = error ? getErrorCode(error) : undefined;
-  return { data: data ?? cachedData ?? undefined, errorCode: isOnline ? requestErrorCode : 'unreachable', refetch };
+  return needsFallback ? buildSourceQuery(request, cachedData ?? undefined, isReadingCache) : request;
 }
 
 /** Reloads the sources of `layerId` that are on screen, and the others when they next appear. */

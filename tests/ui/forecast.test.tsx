@@ -181,6 +181,17 @@ describe('the Forecast tab', () => {
     expect(listItems('Daily forecast')).toHaveLength(10);
   });
 
+  it('shows the forecast that the map received when it first opens after a move offline', async () => {
+    const { sourceLoader, location } = await renderApp({ services: createServices(), layerPrefs: RADAR_OFF });
+    sourceLoader.setFailure(FORECAST_SOURCE);
+    act(() => location.emitFix({ ...HOME_COORDINATES, lat: HOME_COORDINATES.lat + 0.01 }));
+    await advanceTime();
+
+    await pressControl('tab', /Forecast/);
+
+    expect(listItems('Daily forecast')).toHaveLength(10);
+  });
+
   it('offers to choose a location when there is none', async () => {
     const services = createServices();
     services.location.coordinates = null;

@@ -8,16 +8,12 @@ import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import { HOME_COORDINATES } from '@/dev/fakes/location';
 import { WARNING_AT_HOME } from '@/dev/fakes/records/alerts';
 import { buildPlace } from '@/dev/fakes/records/places';
-import type { FakeServices } from '@/dev/fakes/services';
 import { advanceTime, pressControl } from '@/tests/support/renderApp';
 
+import { setWarnings } from './pointWarnings';
 import { renderAlerts } from './renderAlerts';
 
 const SCHOOL = buildPlace(1, 'School');
-
-function setWarnings({ sourceLoader }: FakeServices, warnings: WeatherWarning[]) {
-  sourceLoader.setData(POINT_WARNINGS_SOURCE, { updatedAt: WARNING_AT_HOME.issuedAt, warnings });
-}
 
 function renderMap(...warnings: WeatherWarning[]) {
   return renderAlerts('/', (services) => setWarnings(services, warnings));

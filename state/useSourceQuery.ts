@@ -1,4 +1,5 @@
 import { useQuery, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { getErrorCode } from '@/core/api/errors';
 import type { DataSource } from '@/core/sources/dataSource';
@@ -18,6 +19,18 @@ export interface SourceQuery<Data> {
   refetch(): Promise<unknown>;
 }
 
+interface SourceRequest<Data> extends SourceQuery<Data> {
+  /** The code of the failure that is being retried. */
+  retriedErrorCode?: string;
+}
+
+/** TanStack Query clears `error` during each retry of a query without data, but keeps `errorUpdatedAt`. */
+function useLastErrorCode(error: Error | null, errorUpdatedAt: number): string | undefined {
+  const [last, setLast] = useState({ error, errorUpdatedAt });
+  if (errorUpdatedAt !== last.errorUpdatedAt) setLast({ error, errorUpdatedAt });
+  return errorUpdatedAt > 0 ? getErrorCode(last.error) : undefined;
+}
+
 /** The query key of `source`, without its last element, the parameters. */
 export function buildSourceKey<Data, Params>(source: DataSource<Data, Params>): QueryKey {
   return ['source', source.layerId ?? null, source.id];
@@ -28,12 +41,12 @@ export function useSourceRequest<Data, Params>(
   source: DataSource<Data, Params>,
   params: Params,
   isEnabled: boolean,
-): SourceQuery<Data> {
+): SourceRequest<Data> {
   const { sourceLoader, files } = useServices();
   const isScreenActive = useIsScreenActive();
   const isOnline = useIsOnline();
 
-  const { data, error, refetch } = useQuery({
+  const { data, error, errorUpdatedAt, refetch } = useQuery({
     queryKey: [...buildSourceKey(source), params],
     queryFn: async ({ signal }) => {
       const loadedData = await sourceLoader.loadSource(source, params, signal);
@@ -44,19 +57,23 @@ export function useSourceRequest<Data, Params>(
     staleTime: source.refreshIntervalMs,
     refetchInterval: ({ state }) => Math.min(source.refreshIntervalMs, state.error ? RETRY_INTERVAL_MS : Infinity),
   });
+  const lastErrorCode = useLastErrorCode(error, errorUpdatedAt);
 
   if (!isEnabled) return { data: undefined, errorCode: undefined, refetch };
   const requestErrorCode = error ? getErrorCode(error) : undefined;
-  return { data, errorCode: isOnline ? requestErrorCode : 'unreachable', refetch };
+  const retriedErrorCode = data === undefined ? lastErrorCode : undefined;
+  return { data, errorCode: isOnline ? requestErrorCode : 'unreachable', retriedErrorCode, refetch };
 }
 
 /** Combines `request` with the `data` to show. A failure is withheld while the disk may still supply data. */
 export function buildSourceQuery<Data>(
-  { errorCode, refetch }: SourceQuery<Data>,
+  { errorCode, retriedErrorCode, refetch }: SourceRequest<Data>,
   data: Data | undefined,
   isReadingCache: boolean,
 ): SourceQuery<Data> {
-  return { data, errorCode: data === undefined && isReadingCache ? undefined : errorCode, refetch };
+  // A retry shows as loading only without data. Old data would otherwise look current until the retry fails.
+  if (data !== undefined) return { data, errorCode: errorCode ?? retriedErrorCode, refetch };
+  return { data, errorCode: isReadingCache ? undefined : errorCode, refetch };
 }
 
 /** Loads `source`, and polls it while the screen is active. Until it responds, returns the copy on disk. */

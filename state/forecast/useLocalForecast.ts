@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Forecast } from '@/core/api/generated';
 import { isWetCondition } from '@/core/forecast/conditions';
@@ -45,11 +45,13 @@ function useConditionSync({ data, refetch }: SourceQuery<Forecast>, minuteForeca
 /** The server needs a few seconds to download the radar of a location that nobody has asked for. */
 function usePendingRadarRetry({ errorCode, refetch }: SourceQuery<unknown>): void {
   const isRetrying = useIsScreenActive() && errorCode === 'radar_pending';
+  // With data, `errorCode` does not change between retries, so this count schedules the next one.
+  const [retryCount, setRetryCount] = useState(0);
   useEffect(() => {
     if (!isRetrying) return;
-    const timer = setTimeout(() => void refetch(), PENDING_RADAR_RETRY_MS);
+    const timer = setTimeout(() => void refetch().then(() => setRetryCount(retryCount + 1)), PENDING_RADAR_RETRY_MS);
     return () => clearTimeout(timer);
-  }, [isRetrying, refetch]);
+  }, [isRetrying, retryCount, refetch]);
 }
 
 export function useLocalForecast(location: Coordinates): LocalForecast {

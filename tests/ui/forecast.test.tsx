@@ -20,6 +20,13 @@ function createServices(weather: FakeWeather = 'starting') {
   return services;
 }
 
+/** The disk of an earlier launch, and an unreachable server. */
+async function createServicesWithCachedForecast() {
+  const { files } = await renderApp({ path: '/forecast', services: createServices() });
+  screen.unmount();
+  return createFakeServices(createFakeCoreServices({ files }));
+}
+
 function listItems(listLabel: string) {
   return within(screen.getByLabelText(listLabel)).getAllByRole('listitem');
 }
@@ -172,13 +179,39 @@ describe('the Forecast tab', () => {
   });
 
   it('shows the cached forecast with its age after a restart without the server', async () => {
-    const { files } = await renderApp({ path, services: createServices() });
-    screen.unmount();
-
-    await renderApp({ path, services: createFakeServices(createFakeCoreServices({ files })) });
+    await renderApp({ path, services: await createServicesWithCachedForecast() });
 
     expect(screen.getByText(/Forecast from 2 h ago/)).toBeOnTheScreen();
     expect(listItems('Daily forecast')).toHaveLength(10);
+  });
+
+  it('keeps the age of the cached forecast while a retry hangs', async () => {
+    const { sourceLoader } = await renderApp({ path, services: await createServicesWithCachedForecast() });
+    sourceLoader.setDelay(FORECAST_SOURCE, MINUTE_MS);
+
+    await advanceTime(35 * SECOND_MS);
+
+    expect(screen.getByText(/Forecast from 2 h ago/)).toBeOnTheScreen();
+  });
+
+  it('removes the age of the cached forecast when a retry succeeds', async () => {
+    const { sourceLoader } = await renderApp({ path, services: await createServicesWithCachedForecast() });
+    sourceLoader.setData(FORECAST_SOURCE, FORECAST);
+
+    await advanceTime(35 * SECOND_MS);
+
+    expect(screen.queryByText(/Forecast from/)).toBeNull();
+  });
+
+  it('keeps asking while the radar is pending and a cached forecast is shown', async () => {
+    const services = await createServicesWithCachedForecast();
+    services.sourceLoader.setFailure(MINUTE_FORECAST_SOURCE, 'radar_pending');
+    await renderApp({ path, services });
+
+    await advanceTime(6 * SECOND_MS);
+    await advanceTime(6 * SECOND_MS);
+
+    expect(services.sourceLoader.countRequests(MINUTE_FORECAST_SOURCE)).toBe(3);
   });
 
   it('shows the forecast that the map received when it first opens after a move offline', async () => {

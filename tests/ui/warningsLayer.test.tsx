@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { writeCachedData } from '@/core/sources/sourceCache';
-import { MINUTE_MS } from '@/core/time';
+import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import { WARNING_MESSAGE_SOURCE, WARNINGS_SOURCE } from '@/core/warnings/sources';
 import { EMPTY_WARNINGS, FIXED_WARNINGS, TORNADO_MESSAGE, TORNADO_OUTLINE } from '@/dev/fakes/records/warnings';
 import { createFakeServices } from '@/dev/fakes/services';
@@ -16,6 +16,13 @@ function renderWarnings(data = FIXED_WARNINGS, enabled = {}) {
   services.sourceLoader.setData(WARNINGS_SOURCE, data);
   services.sourceLoader.setData(WARNING_MESSAGE_SOURCE, TORNADO_MESSAGE);
   return renderApp({ services, layerPrefs: { enabled: { radar: false, ...enabled } } });
+}
+
+async function renderCachedWarnings() {
+  const services = createFakeServices();
+  services.sourceLoader.setFailure(WARNINGS_SOURCE);
+  await writeCachedData(services.files, WARNINGS_SOURCE, undefined, FIXED_WARNINGS);
+  return renderApp({ services, layerPrefs: { enabled: { radar: false } } });
 }
 
 function listDrawnTitles() {
@@ -54,11 +61,15 @@ describe('on the map', () => {
   });
 
   it('shows the copy on disk with its age when the server is unreachable', async () => {
-    const services = createFakeServices();
-    services.sourceLoader.setFailure(WARNINGS_SOURCE);
-    await writeCachedData(services.files, WARNINGS_SOURCE, undefined, FIXED_WARNINGS);
-    await renderApp({ services, layerPrefs: { enabled: { radar: false } } });
+    await renderCachedWarnings();
     expect(listDrawnTitles()).toHaveLength(4);
+    expect(screen.getByText('Warnings from 1 min ago')).toBeOnTheScreen();
+  });
+
+  it('keeps the age of the copy on disk while a retry hangs', async () => {
+    const { sourceLoader } = await renderCachedWarnings();
+    sourceLoader.setDelay(WARNINGS_SOURCE, MINUTE_MS);
+    await advanceTime(35 * SECOND_MS);
     expect(screen.getByText('Warnings from 1 min ago')).toBeOnTheScreen();
   });
 

@@ -21,6 +21,11 @@ export function describeWarningPeriod(
     : { headline: `In effect until ${endText}`, detail: `${formatRemainingTime(Date.parse(endsAt) - now)} left` };
 }
 
+/** `placeName` is given when the warning covers that place as well as the phone. */
+export function describeDeviceLocation(placeName?: string): string {
+  return placeName ? `Your location and ${placeName}` : 'Your location';
+}
+
 export function summarizeVisibleWarnings(warnings: WarningOutline[], incompleteCount: number): string {
   const summary = `${new Set(warnings.map(({ id }) => id)).size || 'None'} in view`;
   return incompleteCount > 0 ? `${summary}, ${incompleteCount} not mapped` : summary;

@@ -15,6 +15,7 @@ interface LocalWarnings {
   deviceWarnings: WeatherWarning[];
   /** Those that contain the place but not the phone. */
   placeWarnings: WeatherWarning[];
+  coversPlace(warning: WeatherWarning): boolean;
 }
 
 function useWarningsAt(location: Coordinates | null): WeatherWarning[] {
@@ -26,8 +27,16 @@ function useWarningsAt(location: Coordinates | null): WeatherWarning[] {
   );
 }
 
+function includesWarning(warnings: WeatherWarning[], { id }: WeatherWarning): boolean {
+  return warnings.some((warning) => warning.id === id);
+}
+
 export function useLocalWarnings(place: Coordinates | null): LocalWarnings {
   const deviceWarnings = useWarningsAt(useDeviceLocation().fix);
-  const placeWarnings = useWarningsAt(place).filter(({ id }) => !deviceWarnings.some((other) => other.id === id));
-  return { deviceWarnings, placeWarnings };
+  const allPlaceWarnings = useWarningsAt(place);
+  return {
+    deviceWarnings,
+    placeWarnings: allPlaceWarnings.filter((warning) => !includesWarning(deviceWarnings, warning)),
+    coversPlace: (warning) => includesWarning(allPlaceWarnings, warning),
+  };
 }

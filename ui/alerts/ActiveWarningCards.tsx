@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { WeatherWarning } from '@/core/api/generated';
 import type { Coordinates } from '@/core/geo/coordinates';
-import { describeWarningPeriod } from '@/core/warnings/warningText';
+import { describeDeviceLocation, describeWarningPeriod } from '@/core/warnings/warningText';
 import { useLocalWarnings } from '@/state/alerts/useLocalWarnings';
 import { useLocale } from '@/state/locale';
 import { useDeviceLocation } from '@/state/location/deviceLocation';
@@ -70,12 +70,17 @@ function WarningCard({ warning, location, locationName }: WarningCardProps): Rea
 export function ActiveWarningCards(): ReactNode {
   const { fix } = useDeviceLocation();
   const place = useAlertPlace();
-  const { deviceWarnings, placeWarnings } = useLocalWarnings(place ?? null);
+  const { deviceWarnings, placeWarnings, coversPlace } = useLocalWarnings(place ?? null);
   return (
     <>
       {fix &&
         deviceWarnings.map((warning) => (
-          <WarningCard key={warning.id} warning={warning} location={fix} locationName={place && 'Your location'} />
+          <WarningCard
+            key={warning.id}
+            warning={warning}
+            location={fix}
+            locationName={place && describeDeviceLocation(coversPlace(warning) ? place.name : undefined)}
+          />
         ))}
       {place &&
         placeWarnings.map((warning) => (

@@ -4,10 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { WeatherWarning } from '@/core/api/generated';
-import { describeWarningPeriod } from '@/core/warnings/warningText';
+import { describeDeviceLocation, describeWarningPeriod } from '@/core/warnings/warningText';
 import { useLocalWarnings } from '@/state/alerts/useLocalWarnings';
 import { useLocale } from '@/state/locale';
-import { useSelectedLocation } from '@/state/location/selectedLocation';
+import { useSelectedLocation, type SelectedLocation } from '@/state/location/selectedLocation';
+import { useLocationName } from '@/state/location/useLocationName';
 import { useNow } from '@/state/useNow';
 import { MAP_PANEL_MAX_FONT_SCALE, RADIUS, SHADOWS, useTheme } from '@/theme';
 import { AppText } from '@/ui/common/AppText';
@@ -49,19 +50,30 @@ function Banner({ warnings, locationName }: { warnings: WeatherWarning[]; locati
   );
 }
 
-/** Shows while the phone or the selected place is inside a warning, whatever the alert settings. */
-export function WarningBanner(): ReactNode {
-  const { location } = useSelectedLocation();
-  const place = location?.isDeviceLocation ? null : location;
-  const { deviceWarnings, placeWarnings } = useLocalWarnings(place);
-  // The screen names the selected place, which an unlabelled banner would seem to describe.
-  const deviceLocationName = place ? 'Your location' : undefined;
+function LocationBanners({ location }: { location: SelectedLocation }): ReactNode {
+  const place = location.isDeviceLocation ? null : location;
+  const { name } = useLocationName(location);
+  const { deviceWarnings, placeWarnings, coversPlace } = useLocalWarnings(place);
   return (
     <>
-      {deviceWarnings.length > 0 && <Banner warnings={deviceWarnings} locationName={deviceLocationName} />}
+      {/* One banner for each label, in the order of their most urgent warnings. */}
+      {[...new Set(deviceWarnings.map(coversPlace))].map((isShared) => (
+        <Banner
+          key={String(isShared)}
+          warnings={deviceWarnings.filter((warning) => coversPlace(warning) === isShared)}
+          // The screen names the selected place, which an unlabelled banner would seem to describe.
+          locationName={place ? describeDeviceLocation(isShared ? name : undefined) : undefined}
+        />
+      ))}
       {placeWarnings.length > 0 && <Banner warnings={placeWarnings} />}
     </>
   );
+}
+
+/** Shows while the phone or the selected place is inside a warning, whatever the alert settings. */
+export function WarningBanner(): ReactNode {
+  const { location } = useSelectedLocation();
+  return location && <LocationBanners location={location} />;
 }
 
 const styles = StyleSheet.create({

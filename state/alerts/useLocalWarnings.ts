@@ -1,14 +1,9 @@
-import { POINT_WARNINGS_SOURCE } from '@/core/alerts/sources';
 import type { WeatherWarning } from '@/core/api/generated';
-import { roundCoordinates, type Coordinates } from '@/core/geo/coordinates';
+import type { Coordinates } from '@/core/geo/coordinates';
 import { useDeviceLocation } from '@/state/location/deviceLocation';
-import { useNearbyQuery } from '@/state/useNearbyQuery';
 import { useNow } from '@/state/useNow';
 
-// About 100 m, since the edge of a warning can run through a town.
-const DECIMAL_COUNT = 3;
-// Each new fix starts a request, and a warning must not disappear while it loads or if it fails.
-const CARRY_OVER_RADIUS_KM = 5;
+import { usePointWarningsQuery } from './usePointWarningsQuery';
 
 /** Official warnings, most urgent first, without watches and advisories. */
 interface LocalWarnings {
@@ -20,8 +15,7 @@ interface LocalWarnings {
 
 function useWarningsAt(location: Coordinates | null): WeatherWarning[] {
   const now = useNow();
-  const point = location && roundCoordinates(location, DECIMAL_COUNT);
-  const { data } = useNearbyQuery(POINT_WARNINGS_SOURCE, point, CARRY_OVER_RADIUS_KM);
+  const { data } = usePointWarningsQuery(location);
   return (data?.warnings ?? []).filter(
     ({ significance, endsAt }) => significance === 'warning' && Date.parse(endsAt) > now,
   );

@@ -2,16 +2,21 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { StatusAction } from '@/core/alerts/statusMessages';
+import type { StatusAction, StatusMessage } from '@/core/alerts/statusMessages';
 import { useBackgroundLocationPermission, useNotificationPermission } from '@/state/alerts/permissions';
 import { useStatusMessages } from '@/state/alerts/useStatusMessages';
+import { useAlertPlace } from '@/state/places/usePlaces';
 import { useTheme } from '@/theme';
 import { AppText } from '@/ui/common/AppText';
 import { ICON_BY_TONE, Notice, type NoticeProps } from '@/ui/common/Notice';
 
 import { buildPermissionAction } from './permissionAction';
+import { useWarningsOutageNotice } from './useWarningsOutageNotice';
 
-export function AlertStatusLines(): ReactNode {
+// The status messages that already say that warnings may be missing.
+const WARNINGS_OUTAGE_PATTERN = /^No connection|^Official warnings are delayed/;
+
+function StatusLines({ messages }: { messages: StatusMessage[] }): ReactNode {
   const { colors } = useTheme();
   const actionByName: Record<StatusAction, NoticeProps['action']> = {
     openAlertSettings: { label: 'Choose your alerts', onPress: () => router.push('/alert-settings') },
@@ -20,7 +25,7 @@ export function AlertStatusLines(): ReactNode {
     allowBackgroundLocation: buildPermissionAction(useBackgroundLocationPermission(), 'Always allow location'),
   };
 
-  return useStatusMessages().map(({ tone, text, action }) => {
+  return messages.map(({ tone, text, action }) => {
     if (tone === 'caution') {
       return <Notice key={text} tone={tone} message={text} action={action && actionByName[action]} />;
     }
@@ -34,6 +39,21 @@ export function AlertStatusLines(): ReactNode {
       </View>
     );
   });
+}
+
+export function AlertStatusLines(): ReactNode {
+  const messages = useStatusMessages();
+  const warningsNotice = useWarningsOutageNotice(useAlertPlace() ?? null);
+  const isOutageReported = messages.some(({ text }) => WARNINGS_OUTAGE_PATTERN.test(text));
+  if (!warningsNotice || isOutageReported) return <StatusLines messages={messages} />;
+
+  const { message, refetch } = warningsNotice;
+  return (
+    <>
+      <Notice tone="caution" message={message} action={{ label: 'Try again', onPress: refetch }} />
+      <StatusLines messages={messages.filter(({ tone }) => tone !== 'success')} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

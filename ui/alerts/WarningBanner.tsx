@@ -9,6 +9,7 @@ import { useLocalWarnings } from '@/state/alerts/useLocalWarnings';
 import { useLocale } from '@/state/locale';
 import { useSelectedLocation, type SelectedLocation } from '@/state/location/selectedLocation';
 import { useLocationName } from '@/state/location/useLocationName';
+import { useSelectedPlace } from '@/state/location/useSelectedPlace';
 import { useNow } from '@/state/useNow';
 import { MAP_PANEL_MAX_FONT_SCALE, RADIUS, SHADOWS, useTheme } from '@/theme';
 import { AppText } from '@/ui/common/AppText';
@@ -51,7 +52,7 @@ function Banner({ warnings, locationName }: { warnings: WeatherWarning[]; locati
 }
 
 function LocationBanners({ location }: { location: SelectedLocation }): ReactNode {
-  const place = location.isDeviceLocation ? null : location;
+  const place = useSelectedPlace();
   const { name } = useLocationName(location);
   const { deviceWarnings, placeWarnings, coversPlace } = useLocalWarnings(place);
   return (

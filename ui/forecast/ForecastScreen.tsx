@@ -5,6 +5,8 @@ import { useState, type ReactNode } from 'react';
 import { useLocalForecast } from '@/state/forecast/useLocalForecast';
 import { useDeviceLocation } from '@/state/location/deviceLocation';
 import { useSelectedLocation, type SelectedLocation } from '@/state/location/selectedLocation';
+import { useSelectedPlace } from '@/state/location/useSelectedPlace';
+import { useWarningsOutageNotice } from '@/ui/alerts/useWarningsOutageNotice';
 import { WarningBanner } from '@/ui/alerts/WarningBanner';
 import { Card } from '@/ui/common/Card';
 import { EmptyState } from '@/ui/common/EmptyState';
@@ -39,8 +41,12 @@ function MissingLocation({ onChooseLocation }: ContentProps): ReactNode {
 }
 
 function LocationForecast({ location, onChooseLocation }: ContentProps & { location: SelectedLocation }): ReactNode {
-  const { nextHour, forecast, errorCode, staleNote, refetch } = useLocalForecast(location);
+  const { nextHour, forecast, errorCode, staleNote, refetch: refetchForecast } = useLocalForecast(location);
+  const warningsNotice = useWarningsOutageNotice(useSelectedPlace());
+  const message = [staleNote, warningsNotice?.message].filter(Boolean).join(' ');
+  const refetch = (): Promise<unknown> => Promise.all([refetchForecast(), warningsNotice?.refetch()]);
   const retryAction = { label: 'Try again', onPress: refetch };
+  const hasFailed = !forecast && errorCode !== undefined;
   return (
     <Screen onRefresh={refetch}>
       <ForecastHeader
@@ -50,14 +56,14 @@ function LocationForecast({ location, onChooseLocation }: ContentProps & { locat
         onChooseLocation={onChooseLocation}
       />
       <WarningBanner />
-      {staleNote !== undefined && <Notice tone="caution" message={staleNote} action={retryAction} />}
+      {message !== '' && <Notice tone="caution" message={message} action={hasFailed ? undefined : retryAction} />}
       <NextHourCard nextHour={nextHour} onRetry={errorCode ? undefined : refetch} />
       {forecast ? (
         <>
           <HourlyCard forecast={forecast} />
           <DailyCard forecast={forecast} />
         </>
-      ) : errorCode ? (
+      ) : hasFailed ? (
         <Card>
           <EmptyState
             icon={CloudSlashIcon}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, MAP_PANEL_MAX_FONT_SCALE } from '@/theme';
+import { LocalWarningsMapNotice } from '@/ui/alerts/LocalWarningsMapNotice';
 import { WarningBanner } from '@/ui/alerts/WarningBanner';
 import { FontScaleLimit } from '@/ui/common/FontScaleLimit';
 import { ConditionsChip } from '@/ui/forecast/ConditionsChip';
@@ -34,6 +35,7 @@ export function MapOverlay({ isRadarEnabled }: { isRadarEnabled: boolean }): Rea
             <ConditionsChip />
             <WarningBanner />
             <ChooseLocationBanner />
+            <LocalWarningsMapNotice />
             <LayerNotices />
           </View>
           <MapControls />

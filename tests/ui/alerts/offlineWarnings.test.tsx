@@ -31,9 +31,10 @@ async function receiveWarningAndDisconnect() {
 
 function launchOfflineWithWarningAt(distanceKm: number) {
   const response = { updatedAt: FEED_TIME, warnings: [WARNING_AT_HOME] };
-  return renderAlerts('/', ({ files }) =>
-    writeCachedData(files, POINT_WARNINGS_SOURCE, buildPointNorthOfHome(distanceKm), response),
-  );
+  return renderAlerts('/', ({ sourceLoader, files }) => {
+    sourceLoader.setFailure(POINT_WARNINGS_SOURCE);
+    return writeCachedData(files, POINT_WARNINGS_SOURCE, buildPointNorthOfHome(distanceKm), response);
+  });
 }
 
 function queryWarning() {

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { MINUTE_MS } from '@/core/time';
+import { MAX_WARNING_FEED_AGE_MS } from '@/core/warnings/feedAge';
 import { LayerDataNotice } from '@/ui/layers/common/LayerDataNotice';
 import { useIsViewOutsideUnitedStates } from '@/ui/layers/common/useIsViewOutsideUnitedStates';
 import { MapNotice } from '@/ui/map/MapNotice';
 
 import { useWarnings } from './useWarnings';
 
-const MAX_AGE_MS = 5 * MINUTE_MS;
 // A few zones somewhere in the country are often still downloading. The Layers sheet counts those too.
 const MAX_INCOMPLETE_COUNT = 5;
 
@@ -16,7 +15,7 @@ export function WarningsDataNotices(): ReactNode {
   const { query } = useWarnings();
   return (
     <>
-      <LayerDataNotice title="Warnings" query={query} maxAgeMs={MAX_AGE_MS} />
+      <LayerDataNotice title="Warnings" query={query} maxAgeMs={MAX_WARNING_FEED_AGE_MS} />
       {query.data && query.data.incompleteCount > MAX_INCOMPLETE_COUNT && (
         <MapNotice tone="caution" message="Some warnings are missing" />
       )}

@@ -37,12 +37,17 @@ function WarningCard({ warning, location, locationName }: WarningCardProps): Rea
       <View style={styles.periodLine}>
         <WarningIcon size={16} weight="fill" color={colors.inverseText} />
         <AppText variant="sectionLabel" color="inverseText" style={styles.period}>
-          {[locationName, period].filter(Boolean).join(' · ')}
+          {period}
         </AppText>
       </View>
       <AppText role="heading" variant="headline" color="inverseText">
         {warning.title}
       </AppText>
+      {locationName !== undefined && (
+        <AppText variant="row" color="inverseText">
+          {locationName}
+        </AppText>
+      )}
       <AppText color="inverseText" numberOfLines={isLargeText ? 8 : 4}>
         {(warning.instruction ?? warning.description).replace(/\s+/g, ' ')}
       </AppText>

@@ -29,7 +29,7 @@ function Banner({ warnings, locationName }: { warnings: WeatherWarning[]; locati
   // At the map's largest text size, the icons would push the text onto four lines.
   const hasIcons = fontScale < MAP_PANEL_MAX_FONT_SCALE;
   const period = describeWarningPeriod(warning, now, uses24HourClock).headline;
-  const details = [locationName, period, otherWarnings.length > 0 && `${otherWarnings.length} more`].filter(Boolean);
+  const details = [period, otherWarnings.length > 0 && `${otherWarnings.length} more`].filter(Boolean);
   return (
     <>
       <Touchable aria-live="assertive" onPress={() => setIsSheetOpen(true)}>
@@ -39,6 +39,11 @@ function Banner({ warnings, locationName }: { warnings: WeatherWarning[]; locati
             <AppText variant="row" color="inverseText">
               {warning.title}
             </AppText>
+            {locationName !== undefined && (
+              <AppText variant="strongCaption" color="inverseText" numberOfLines={2}>
+                {locationName}
+              </AppText>
+            )}
             <AppText variant="caption" color="inverseText">
               {details.join(' · ')}
             </AppText>

@@ -4,10 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { WeatherWarning } from '@/core/api/generated';
-import { describeWarningPeriod } from '@/core/warnings/warningText';
+import { describeDeviceLocation, describeWarningPeriod } from '@/core/warnings/warningText';
 import { useLocalWarnings } from '@/state/alerts/useLocalWarnings';
 import { useLocale } from '@/state/locale';
-import { useSelectedLocation } from '@/state/location/selectedLocation';
+import { useSelectedLocation, type SelectedLocation } from '@/state/location/selectedLocation';
+import { useLocationName } from '@/state/location/useLocationName';
+import { useSelectedPlace } from '@/state/location/useSelectedPlace';
 import { useNow } from '@/state/useNow';
 import { MAP_PANEL_MAX_FONT_SCALE, RADIUS, SHADOWS, useTheme } from '@/theme';
 import { AppText } from '@/ui/common/AppText';
@@ -27,7 +29,7 @@ function Banner({ warnings, locationName }: { warnings: WeatherWarning[]; locati
   // At the map's largest text size, the icons would push the text onto four lines.
   const hasIcons = fontScale < MAP_PANEL_MAX_FONT_SCALE;
   const period = describeWarningPeriod(warning, now, uses24HourClock).headline;
-  const details = [locationName, period, otherWarnings.length > 0 && `${otherWarnings.length} more`].filter(Boolean);
+  const details = [period, otherWarnings.length > 0 && `${otherWarnings.length} more`].filter(Boolean);
   return (
     <>
       <Touchable aria-live="assertive" onPress={() => setIsSheetOpen(true)}>
@@ -37,6 +39,11 @@ function Banner({ warnings, locationName }: { warnings: WeatherWarning[]; locati
             <AppText variant="row" color="inverseText">
               {warning.title}
             </AppText>
+            {locationName !== undefined && (
+              <AppText variant="strongCaption" color="inverseText" numberOfLines={2}>
+                {locationName}
+              </AppText>
+            )}
             <AppText variant="caption" color="inverseText">
               {details.join(' · ')}
             </AppText>
@@ -49,19 +56,30 @@ function Banner({ warnings, locationName }: { warnings: WeatherWarning[]; locati
   );
 }
 
-/** Shows while the phone or the selected place is inside a warning, whatever the alert settings. */
-export function WarningBanner(): ReactNode {
-  const { location } = useSelectedLocation();
-  const place = location?.isDeviceLocation ? null : location;
-  const { deviceWarnings, placeWarnings } = useLocalWarnings(place);
-  // The screen names the selected place, which an unlabelled banner would seem to describe.
-  const deviceLocationName = place ? 'Your location' : undefined;
+function LocationBanners({ location }: { location: SelectedLocation }): ReactNode {
+  const place = useSelectedPlace();
+  const { name } = useLocationName(location);
+  const { deviceWarnings, placeWarnings, coversPlace } = useLocalWarnings(place);
   return (
     <>
-      {deviceWarnings.length > 0 && <Banner warnings={deviceWarnings} locationName={deviceLocationName} />}
+      {/* One banner for each label, in the order of their most urgent warnings. */}
+      {[...new Set(deviceWarnings.map(coversPlace))].map((isShared) => (
+        <Banner
+          key={String(isShared)}
+          warnings={deviceWarnings.filter((warning) => coversPlace(warning) === isShared)}
+          // The screen names the selected place, which an unlabelled banner would seem to describe.
+          locationName={place ? describeDeviceLocation(isShared ? name : undefined) : undefined}
+        />
+      ))}
       {placeWarnings.length > 0 && <Banner warnings={placeWarnings} />}
     </>
   );
+}
+
+/** Shows while the phone or the selected place is inside a warning, whatever the alert settings. */
+export function WarningBanner(): ReactNode {
+  const { location } = useSelectedLocation();
+  return location && <LocationBanners location={location} />;
 }
 
 const styles = StyleSheet.create({

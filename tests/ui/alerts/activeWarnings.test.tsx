@@ -8,31 +8,32 @@ import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import { HOME_COORDINATES } from '@/dev/fakes/location';
 import { WARNING_AT_HOME } from '@/dev/fakes/records/alerts';
 import { buildPlace } from '@/dev/fakes/records/places';
-import type { FakeServices } from '@/dev/fakes/services';
 import { advanceTime, pressControl } from '@/tests/support/renderApp';
 
+import { setWarnings } from './pointWarnings';
 import { renderAlerts } from './renderAlerts';
 
 const SCHOOL = buildPlace(1, 'School');
-
-function setWarnings({ sourceLoader }: FakeServices, warnings: WeatherWarning[]) {
-  sourceLoader.setData(POINT_WARNINGS_SOURCE, { updatedAt: WARNING_AT_HOME.issuedAt, warnings });
-}
 
 function renderMap(...warnings: WeatherWarning[]) {
   return renderAlerts('/', (services) => setWarnings(services, warnings));
 }
 
-/** School is the alert place, and only `warnedPoint` is inside the warning. */
-function renderWithWarningAt(path: string, warnedPoint: Coordinates) {
+/** School is the alert place. */
+function renderWithSchool(path: string, deviceWarnings: WeatherWarning[], schoolWarnings: WeatherWarning[]) {
   return renderAlerts(path, (services) => {
     const loadSource = services.sourceLoader.loadSource.bind(services.sourceLoader);
     services.sourceLoader.loadSource = (source, params, signal) => {
-      setWarnings(services, (params as Coordinates | undefined)?.lat === warnedPoint.lat ? [WARNING_AT_HOME] : []);
+      setWarnings(services, (params as Coordinates | undefined)?.lat === SCHOOL.lat ? schoolWarnings : deviceWarnings);
       return loadSource(source, params, signal);
     };
     return services.store.setValue(SAVED_PLACES, { places: [SCHOOL], useSavedPlaceId: SCHOOL.id });
   });
+}
+
+async function selectSchool() {
+  await pressControl('button', /^Your location/);
+  await pressControl('radio', 'School');
 }
 
 function queryBanner() {
@@ -83,22 +84,33 @@ it('disappears when the warning ends, also offline', async () => {
 });
 
 it.each([
-  ['the selected place', SCHOOL, /^In effect until/],
-  ['the phone', HOME_COORDINATES, /^Your location · In effect until/],
-])('shows a warning at %s on the Forecast tab', async (_, warnedPoint, expectedText) => {
-  await renderWithWarningAt('/forecast', warnedPoint);
-  await pressControl('button', /^Your location/);
+  ['the selected place', [], [WARNING_AT_HOME], /Warning\s*In effect until/],
+  ['the phone', [WARNING_AT_HOME], [], /Your location\s*In effect until/],
+  ['both', [WARNING_AT_HOME], [WARNING_AT_HOME], /Your location and School/],
+])('shows a warning at %s on the Forecast tab', async (_, deviceWarnings, schoolWarnings, expectedText) => {
+  await renderWithSchool('/forecast', deviceWarnings, schoolWarnings);
 
-  await pressControl('radio', 'School');
+  await selectSchool();
 
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Thunderstorm/ })).toHaveTextContent(expectedText);
+});
+
+it('names the selected place only on the warning that covers it', async () => {
+  const tornadoWarning = { ...WARNING_AT_HOME, id: 'tornado', title: 'Tornado Warning' };
+  await renderWithSchool('/forecast', [tornadoWarning, WARNING_AT_HOME], [WARNING_AT_HOME]);
+
+  await selectSchool();
+
+  expect(screen.getByRole('button', { name: /Tornado/ })).not.toHaveTextContent(/School/);
+  expect(screen.getByRole('button', { name: /Thunderstorm/ })).toHaveTextContent(/Your location and School/);
 });
 
 it.each([
-  ['School', SCHOOL],
-  ['Your location', HOME_COORDINATES],
-])('labels a warning "%s" on the Alerts tab', async (expectedName, warnedPoint) => {
-  await renderWithWarningAt('/alerts', warnedPoint);
+  ['School', [], [WARNING_AT_HOME]],
+  ['Your location', [WARNING_AT_HOME], []],
+  ['Your location and School', [WARNING_AT_HOME], [WARNING_AT_HOME]],
+])('labels a warning "%s" on the Alerts tab', async (expectedName, deviceWarnings, schoolWarnings) => {
+  await renderWithSchool('/alerts', deviceWarnings, schoolWarnings);
 
-  expect(screen.getByText(new RegExp(`^${expectedName} · In effect until`))).toBeOnTheScreen();
+  expect(screen.getByText(/^(Your location|School)/)).toHaveTextContent(expectedName);
 });

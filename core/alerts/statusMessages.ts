@@ -9,6 +9,8 @@ export interface StatusMessage {
   tone: 'success' | 'accent' | 'caution';
   text: string;
   action?: StatusAction;
+  /** The text already says that official warnings may be missing. */
+  reportsWarningsOutage?: boolean;
 }
 
 export interface AlertConditions {
@@ -26,9 +28,13 @@ function buildCaution(text: string, action?: StatusAction): StatusMessage {
   return { tone: 'caution', text, action };
 }
 
+function buildOutageCaution(text: string): StatusMessage {
+  return { ...buildCaution(text), reportsWarningsOutage: true };
+}
+
 function findWarningProblem(server: AlertStatus, location: AlertLocation): StatusMessage | null {
   if (!isInUnitedStates(location)) return { tone: 'accent', text: 'Official warnings cover the US only.' };
-  return server.isCheckingWarnings ? null : buildCaution('Official warnings are delayed. Check another source.');
+  return server.isCheckingWarnings ? null : buildOutageCaution('Official warnings are delayed. Check another source.');
 }
 
 function findRainProblem(server: AlertStatus, location: AlertLocation): StatusMessage | null {
@@ -51,7 +57,7 @@ function findTrackingProblem(conditions: AlertConditions): StatusMessage | null 
 
 function listServerProblems(conditions: AlertConditions): (StatusMessage | null)[] {
   const { prefs, server } = conditions;
-  if (conditions.isServerUnreachable) return [buildCaution('No connection. Alerts are paused until it returns.')];
+  if (conditions.isServerUnreachable) return [buildOutageCaution('No connection. Alerts are paused until it returns.')];
   if (!server) return [{ tone: 'accent', text: 'Checking your alerts…' }];
   if (conditions.hasUnsentEdits) return [buildCaution('Your latest alert settings aren’t in effect yet.')];
   if (!needsAlertLocation(prefs)) return [];

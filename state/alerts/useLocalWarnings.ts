@@ -8,8 +8,9 @@ import { usePointWarningsQuery } from './usePointWarningsQuery';
 /** Official warnings, most urgent first, without watches and advisories. */
 interface LocalWarnings {
   deviceWarnings: WeatherWarning[];
-  /** Those that contain the place but not the phone. */
   placeWarnings: WeatherWarning[];
+  /** Those that contain the place but not the phone. */
+  placeOnlyWarnings: WeatherWarning[];
   coversPlace(warning: WeatherWarning): boolean;
 }
 
@@ -27,10 +28,11 @@ function includesWarning(warnings: WeatherWarning[], { id }: WeatherWarning): bo
 
 export function useLocalWarnings(place: Coordinates | null): LocalWarnings {
   const deviceWarnings = useWarningsAt(useDeviceLocation().fix);
-  const allPlaceWarnings = useWarningsAt(place);
+  const placeWarnings = useWarningsAt(place);
   return {
     deviceWarnings,
-    placeWarnings: allPlaceWarnings.filter((warning) => !includesWarning(deviceWarnings, warning)),
-    coversPlace: (warning) => includesWarning(allPlaceWarnings, warning),
+    placeWarnings,
+    placeOnlyWarnings: placeWarnings.filter((warning) => !includesWarning(deviceWarnings, warning)),
+    coversPlace: (warning) => includesWarning(placeWarnings, warning),
   };
 }

@@ -75,7 +75,7 @@ function WarningCard({ warning, location, locationName }: WarningCardProps): Rea
 export function ActiveWarningCards(): ReactNode {
   const { fix } = useDeviceLocation();
   const place = useAlertPlace();
-  const { deviceWarnings, placeWarnings, coversPlace } = useLocalWarnings(place ?? null);
+  const { deviceWarnings, placeOnlyWarnings, coversPlace } = useLocalWarnings(place ?? null);
   return (
     <>
       {fix &&
@@ -88,7 +88,7 @@ export function ActiveWarningCards(): ReactNode {
           />
         ))}
       {place &&
-        placeWarnings.map((warning) => (
+        placeOnlyWarnings.map((warning) => (
           <WarningCard key={warning.id} warning={warning} location={place} locationName={place.name} />
         ))}
     </>

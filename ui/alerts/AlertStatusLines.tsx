@@ -13,9 +13,6 @@ import { ICON_BY_TONE, Notice, type NoticeProps } from '@/ui/common/Notice';
 import { buildPermissionAction } from './permissionAction';
 import { useWarningsOutageNotice } from './useWarningsOutageNotice';
 
-// The status messages that already say that warnings may be missing.
-const WARNINGS_OUTAGE_PATTERN = /^No connection|^Official warnings are delayed/;
-
 function StatusLines({ messages }: { messages: StatusMessage[] }): ReactNode {
   const { colors } = useTheme();
   const actionByName: Record<StatusAction, NoticeProps['action']> = {
@@ -44,7 +41,7 @@ function StatusLines({ messages }: { messages: StatusMessage[] }): ReactNode {
 export function AlertStatusLines(): ReactNode {
   const messages = useStatusMessages();
   const warningsNotice = useWarningsOutageNotice(useAlertPlace() ?? null);
-  const isOutageReported = messages.some(({ text }) => WARNINGS_OUTAGE_PATTERN.test(text));
+  const isOutageReported = messages.some(({ reportsWarningsOutage }) => reportsWarningsOutage);
   if (!warningsNotice || isOutageReported) return <StatusLines messages={messages} />;
 
   const { message, refetch } = warningsNotice;

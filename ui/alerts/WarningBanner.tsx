@@ -59,19 +59,16 @@ function Banner({ warnings, locationName }: { warnings: WeatherWarning[]; locati
 function LocationBanners({ location }: { location: SelectedLocation }): ReactNode {
   const place = useSelectedPlace();
   const { name } = useLocationName(location);
-  const { deviceWarnings, placeWarnings, coversPlace } = useLocalWarnings(place);
+  const { deviceWarnings, placeWarnings, placeOnlyWarnings, coversPlace } = useLocalWarnings(place);
+  // A banner shows only its most urgent warning.
+  const isBannerShared = deviceWarnings.slice(0, 1).some(coversPlace);
+  const remainingWarnings = isBannerShared ? placeOnlyWarnings : placeWarnings;
+  // The screen names the selected place, which an unlabelled banner would seem to describe.
+  const deviceLocationName = place ? describeDeviceLocation(isBannerShared ? name : undefined) : undefined;
   return (
     <>
-      {/* One banner for each label, in the order of their most urgent warnings. */}
-      {[...new Set(deviceWarnings.map(coversPlace))].map((isShared) => (
-        <Banner
-          key={String(isShared)}
-          warnings={deviceWarnings.filter((warning) => coversPlace(warning) === isShared)}
-          // The screen names the selected place, which an unlabelled banner would seem to describe.
-          locationName={place ? describeDeviceLocation(isShared ? name : undefined) : undefined}
-        />
-      ))}
-      {placeWarnings.length > 0 && <Banner warnings={placeWarnings} />}
+      {deviceWarnings.length > 0 && <Banner warnings={deviceWarnings} locationName={deviceLocationName} />}
+      {remainingWarnings.length > 0 && <Banner warnings={remainingWarnings} />}
     </>
   );
 }

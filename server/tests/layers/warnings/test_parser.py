@@ -98,6 +98,10 @@ def test_warning_without_an_end_lasts_until_its_message_expires():
     assert parse_message(expires=LATER.isoformat(), ends=None).ends_at == LATER
 
 
+def test_message_without_an_expiry_lasts_until_its_end():
+    assert parse_message(expires=None, ends=LATER.isoformat()).ends_at == LATER
+
+
 def test_warning_without_an_onset_starts_when_it_is_effective():
     assert parse_message(onset=None, effective=LATER.isoformat()).starts_at == LATER
 
@@ -124,7 +128,13 @@ def test_polygon_across_the_antimeridian_is_cut():
 
 @pytest.mark.parametrize(
     "bad_feature",
-    [None, {}, build_warning_feature(expires="soon"), build_warning_feature(has_polygon=False, zone_ids=())],
+    [
+        None,
+        {},
+        build_warning_feature(expires="soon"),
+        build_warning_feature(expires=None, ends=None),
+        build_warning_feature(has_polygon=False, zone_ids=()),
+    ],
 )
 def test_bad_record_is_skipped_and_counted(bad_feature):
     feed = parse_alert_feed(encode_features(bad_feature, build_warning_feature()))

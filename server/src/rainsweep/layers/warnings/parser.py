@@ -37,7 +37,7 @@ class AlertProperties(ApiModel):
     sent: AwareDatetime
     effective: AwareDatetime | None = None
     onset: AwareDatetime | None = None
-    expires: AwareDatetime
+    expires: AwareDatetime | None = None
     ends: AwareDatetime | None = None
     affected_zones: list[str] = Field(default_factory=list)
     references: list[Reference] = Field(default_factory=list)
@@ -61,6 +61,10 @@ def _parse_message(feature: dict[str, Any]) -> WarningMessage | None:
     vtec = parse_vtec(next(iter(alert.parameters.get("VTEC", [])), ""))
     if alert.status != "Actual" or (vtec and vtec.is_test):
         return None
+    # `expires` is only the deadline for the next message.
+    end_time = alert.ends or alert.expires
+    if end_time is None:
+        raise ValueError("ends and expires must not both be null")
 
     references = [*alert.references, *_parse_expired_references(alert)]
     first_message = min([*references, Reference(identifier=alert.id, sent=alert.sent)], key=lambda item: item.sent)
@@ -81,8 +85,7 @@ def _parse_message(feature: dict[str, Any]) -> WarningMessage | None:
         sender_name=alert.sender_name or "National Weather Service",
         issued_at=alert.sent.astimezone(UTC),
         starts_at=(alert.onset or alert.effective or alert.sent).astimezone(UTC),
-        # `expires` is only the deadline for the next message.
-        ends_at=(alert.ends or alert.expires).astimezone(UTC),
+        ends_at=end_time.astimezone(UTC),
         is_termination=vtec.is_termination if vtec else alert.message_type == "Cancel",
         vtec_event=vtec.event if vtec else None,
         referenced_message_ids=[reference.identifier for reference in references],

@@ -60,6 +60,20 @@ async def test_body_of_a_later_warning_names_its_start(runtime, update_device):
     assert list_pushed_alerts(runtime)[0].body == "For your area from 18:00 until Wednesday 06:00."
 
 
+async def test_body_of_an_open_ended_warning_says_until_further_notice(runtime, device):
+    await ingest_warnings(runtime, build_warning_feature(ends=None))
+
+    assert list_pushed_alerts(runtime)[0].body == "For your area until further notice. Take cover now."
+
+
+async def test_alert_of_an_open_ended_warning_has_no_end_time(client, runtime, device):
+    await ingest_warnings(runtime, build_warning_feature(ends=None))
+
+    [alert] = (await list_alerts(client, device))["alerts"]
+
+    assert alert["endsAt"] is None
+
+
 async def test_alert_holds_the_full_official_text(client, runtime, device):
     await ingest_warnings(runtime, WARNING)
 

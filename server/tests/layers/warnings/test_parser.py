@@ -98,6 +98,13 @@ def test_warning_without_an_end_lasts_until_its_message_expires():
     assert parse_message(expires=LATER.isoformat(), ends=None).ends_at == LATER
 
 
+@pytest.mark.parametrize(
+    ("options", "expected"), [({"ends": None}, True), ({}, False), ({"ends": None, "vtec": None}, False)]
+)
+def test_only_a_vtec_warning_without_an_end_is_open_ended(options, expected):
+    assert parse_message(**options).is_open_ended is expected
+
+
 def test_message_without_an_expiry_lasts_until_its_end():
     assert parse_message(expires=None, ends=LATER.isoformat()).ends_at == LATER
 

@@ -32,6 +32,7 @@ async def test_layer_has_outlines_without_text(client, ingest_features):
         "isEmergency": False,
         "startsAt": "2026-07-28T10:55:00Z",
         "endsAt": "2026-07-28T11:40:00Z",
+        "isOpenEnded": False,
     }
 
 

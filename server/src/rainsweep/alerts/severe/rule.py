@@ -88,7 +88,7 @@ def _build_drafts(warning: ActiveWarning, recipients: Sequence[WarningRecipient]
             lat=position.y,
             lon=position.x,
             starts_at=message.starts_at,
-            ends_at=message.ends_at,
+            ends_at=None if message.is_open_ended else message.ends_at,
             expires_at=message.ends_at,
         )
         for (place_name, clock_format), device_ids in device_ids_by_wording.items()

@@ -11,7 +11,8 @@ MAX_INSTRUCTION_LENGTH = 140
 def format_warning_body(
     warning: WeatherWarning, place_name: str | None, clock_format: ClockFormat, now: datetime
 ) -> str:
-    period = f"until {format_clock_time(warning.ends_at, now, clock_format)}"
+    end_text = "further notice" if warning.is_open_ended else format_clock_time(warning.ends_at, now, clock_format)
+    period = f"until {end_text}"
     if warning.starts_at > now:
         period = f"from {format_clock_time(warning.starts_at, now, clock_format)} {period}"
     instruction = textwrap.shorten(warning.instruction or "", MAX_INSTRUCTION_LENGTH, placeholder="…")

@@ -2,12 +2,15 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import get_args
 
+from rainsweep.layers.feed import Snapshot
 from rainsweep.layers.warnings.schemas import Significance, WarningMessage
 
 EMERGENCY_SUFFIX = ".emergency"
+# An open-ended warning survives a short outage of the feed, but is not shown indefinitely.
+OPEN_ENDED_VALIDITY = timedelta(hours=2)
 # These precede the other events of their significance, in the order of the NWS hazard map.
 URGENT_EVENTS = (
     "Tsunami Warning",
@@ -43,6 +46,17 @@ def inherit_warning_ids(
         return message.model_copy(update={"id": build_warning_id(previous_id, is_emergency=message.is_emergency)})
 
     return [inherit_id(message) for message in messages]
+
+
+def select_snapshot_messages(snapshot: Snapshot[WarningMessage], time: datetime) -> list[WarningMessage]:
+    """Return the active messages of `snapshot`. An open-ended one outlasts its expiry while the feed lists it."""
+    # Counted from the full hour, so that the alert events that copy `ends_at` are not rewritten after each download.
+    valid_until = snapshot.updated_at.replace(minute=0, second=0, microsecond=0) + OPEN_ENDED_VALIDITY
+    messages = [
+        message.model_copy(update={"ends_at": max(message.ends_at, valid_until)}) if message.is_open_ended else message
+        for message in snapshot.records
+    ]
+    return select_active_messages(messages, time)
 
 
 def select_active_messages(messages: Sequence[WarningMessage], time: datetime) -> list[WarningMessage]:

@@ -86,6 +86,8 @@ def _parse_message(feature: dict[str, Any]) -> WarningMessage | None:
         issued_at=alert.sent.astimezone(UTC),
         starts_at=(alert.onset or alert.effective or alert.sent).astimezone(UTC),
         ends_at=end_time.astimezone(UTC),
+        # A product without VTEC, such as a statement, does end when it expires.
+        is_open_ended=vtec is not None and alert.ends is None,
         is_termination=vtec.is_termination if vtec else alert.message_type == "Cancel",
         vtec_event=vtec.event if vtec else None,
         referenced_message_ids=[reference.identifier for reference in references],

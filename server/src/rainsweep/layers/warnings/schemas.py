@@ -1,6 +1,6 @@
 from typing import Literal
 
-from pydantic import AwareDatetime
+from pydantic import AwareDatetime, Field
 
 from rainsweep.api.schemas import ApiModel
 from rainsweep.geometry import MultiPolygon
@@ -22,6 +22,9 @@ class WarningSummary(ApiModel):
     is_emergency: bool
     starts_at: AwareDatetime
     ends_at: AwareDatetime
+    is_open_ended: bool = Field(
+        default=False, description="In effect until further notice. `endsAt` then only limits how long it may be shown."
+    )
 
 
 class WeatherWarning(WarningSummary):

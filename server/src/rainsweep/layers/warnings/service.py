@@ -13,7 +13,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.layers.warnings.feed import WARNINGS_FEED
-from rainsweep.layers.warnings.lifecycle import select_active_messages
+from rainsweep.layers.warnings.lifecycle import select_snapshot_messages
 from rainsweep.layers.warnings.models import WarningZoneRow
 from rainsweep.layers.warnings.schemas import WarningMessage
 from rainsweep.layers.warnings.zones import list_required_zones
@@ -47,7 +47,7 @@ async def load_active_warnings(session: AsyncSession, time: datetime) -> ActiveW
     snapshot = await WARNINGS_FEED.load_snapshot(session)
     if snapshot is None:
         return None
-    messages = select_active_messages(snapshot.records, time)
+    messages = select_snapshot_messages(snapshot, time)
     zones = await session.scalars(select(WarningZoneRow).where(WarningZoneRow.path.in_(list_required_zones(messages))))
     wkb_by_path = {zone.path: zone.area_wkb for zone in zones if zone.area_wkb}
     return ActiveWarnings(

@@ -15,7 +15,7 @@ from rainsweep.database.notifications import publish_notification
 from rainsweep.jobs.job import Job, JobResult
 from rainsweep.layers.layer import LAYER_CHANGED_TOPIC
 from rainsweep.layers.warnings.feed import GEOJSON_HEADERS, INGEST_WARNINGS, WARNINGS_FEED
-from rainsweep.layers.warnings.lifecycle import select_active_messages
+from rainsweep.layers.warnings.lifecycle import select_snapshot_messages
 from rainsweep.layers.warnings.models import WarningZoneRow
 from rainsweep.layers.warnings.parser import parse_zone
 from rainsweep.layers.warnings.schemas import WarningMessage
@@ -61,7 +61,7 @@ async def ingest_zones(runtime: Runtime, session: AsyncSession) -> JobResult:
 async def _find_due_zones(session: AsyncSession, time: datetime) -> list[str]:
     """Zones never requested come first, those of the most urgent warnings ahead, then retries and refreshes."""
     snapshot = await WARNINGS_FEED.load_snapshot(session)
-    paths = list_required_zones(select_active_messages(snapshot.records if snapshot else [], time))
+    paths = list_required_zones(select_snapshot_messages(snapshot, time)) if snapshot else []
     rows = await session.execute(
         select(WarningZoneRow.path, WarningZoneRow.next_download_at).where(WarningZoneRow.path.in_(paths))
     )

@@ -1,7 +1,11 @@
 import pytest
 
+from rainsweep.jobs.runner import run_job
+from rainsweep.layers.warnings.feed import INGEST_WARNINGS
+from rainsweep.layers.warnings.zones import INGEST_ZONES
 from tests.support.alerts import ingest_warnings, run_job_chain
 from tests.support.devices import register_device
+from tests.support.hazards import ALERTS_URL, build_warning_feature, build_zone_url, encode_features
 from tests.support.radar import DRY, NO_COVERAGE, store_radar_frames
 
 
@@ -56,3 +60,15 @@ async def test_status_reports_a_warning_feed_that_is_down(client, runtime, clock
     await run_alert_jobs(runtime)
 
     assert not (await get_status(client, device))["isCheckingWarnings"]
+
+
+@pytest.mark.parametrize(("status_code", "expected"), [(404, True), (503, False)])
+async def test_status_reports_a_zone_endpoint_that_is_down(client, runtime, upstream, device, status_code, expected):
+    upstream.set_response(ALERTS_URL, content=encode_features(build_warning_feature(has_polygon=False)))
+    upstream.set_response(build_zone_url("KSC177"), status_code)
+    await run_job(runtime, INGEST_WARNINGS)
+    await run_alert_jobs(runtime)
+
+    await run_job(runtime, INGEST_ZONES)
+
+    assert (await get_status(client, device))["isCheckingWarnings"] is expected

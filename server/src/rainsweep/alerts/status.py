@@ -14,6 +14,7 @@ from rainsweep.devices.models import DeviceRow
 from rainsweep.jobs.job import Job
 from rainsweep.jobs.models import JobRunRow
 from rainsweep.layers.warnings.feed import INGEST_WARNINGS
+from rainsweep.layers.warnings.zones import INGEST_ZONES
 from rainsweep.places.models import PlaceRow
 from rainsweep.radar.minute_forecast import find_current_precipitation
 from rainsweep.runtime import Runtime
@@ -28,7 +29,9 @@ async def build_alert_status(runtime: Runtime, session: AsyncSession, device: De
         location=location,
         has_radar=bool(location and await find_current_precipitation(runtime, location.lat, location.lon)),
         is_checking_rain=await _have_run_recently(session, now, MATCH_RAIN_ALERTS, SEND_ALERTS),
-        is_checking_warnings=await _have_run_recently(session, now, INGEST_WARNINGS, MATCH_SEVERE_ALERTS, SEND_ALERTS),
+        is_checking_warnings=await _have_run_recently(
+            session, now, INGEST_WARNINGS, INGEST_ZONES, MATCH_SEVERE_ALERTS, SEND_ALERTS
+        ),
     )
 
 

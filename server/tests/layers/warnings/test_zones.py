@@ -10,7 +10,7 @@ from rainsweep.layers.warnings import zones
 from rainsweep.layers.warnings.feed import INGEST_WARNINGS
 from rainsweep.layers.warnings.service import load_active_warnings
 from rainsweep.layers.warnings.zones import INGEST_ZONES
-from tests.support.feed_faults import parametrize_feed_faults
+from tests.support.feed_faults import FEED_FAULTS, parametrize_feed_faults
 from tests.support.hazards import ALERTS_URL, build_square, build_warning_feature, build_zone_url, encode_features
 
 ZONE_URL = build_zone_url("KSC177")
@@ -76,6 +76,42 @@ async def test_failed_zone_is_retried_by_the_next_run(runtime, upstream, clock, 
     upstream.set_response(ZONE_URL, content=ZONE_BODY)
     clock.advance_time(seconds=30)
     assert (await run_job(runtime, INGEST_ZONES)).has_new_data
+
+
+@pytest.mark.parametrize("fault_name", ["http_500", "http_429", "timeout"])
+async def test_outage_fails_the_run(runtime, upstream, ingest_features, fault_name):
+    upstream.set_handler(ZONE_URL, lambda request: FEED_FAULTS[fault_name](ZONE_BODY))
+    await ingest_features(ZONE_WARNING)
+    assert await run_job(runtime, INGEST_ZONES) is None
+
+
+async def test_outage_also_fails_a_run_that_follows_at_once(runtime, upstream, ingest_features):
+    upstream.set_response(ZONE_URL, 503)
+    await ingest_features(ZONE_WARNING)
+    await run_job(runtime, INGEST_ZONES)
+    assert await run_job(runtime, INGEST_ZONES) is None
+
+
+@pytest.mark.parametrize("status_code", [404, 200], ids=["unknown", "without_geometry"])
+async def test_unusable_zone_does_not_fail_the_run(runtime, upstream, ingest_features, status_code):
+    upstream.set_response(ZONE_URL, status_code, json={"geometry": None})
+    await ingest_features(ZONE_WARNING)
+    assert (await run_job(runtime, INGEST_ZONES)).counts["failed_count"] == 1
+
+
+async def test_server_error_of_one_zone_does_not_delay_the_downloaded_ones(runtime, upstream, ingest_features):
+    upstream.set_response(build_zone_url("KSC001"), 503)
+    await ingest_features(build_warning_feature(has_polygon=False, zone_ids=["KSC001", "KSC177"]))
+    assert (await run_job(runtime, INGEST_ZONES)).has_new_data
+
+
+async def test_zone_of_a_failed_run_is_retried_after_the_untried_ones(runtime, upstream, ingest_features, monkeypatch):
+    monkeypatch.setattr(zones, "MAX_ZONES_PER_RUN", 1)
+    upstream.set_response(build_zone_url("KSC001"), 503)
+    await ingest_features(build_warning_feature(has_polygon=False, zone_ids=["KSC001", "KSC177"]))
+    await run_job(runtime, INGEST_ZONES)
+    await run_job(runtime, INGEST_ZONES)
+    assert list_zone_requests(upstream) == [build_zone_url("KSC001"), ZONE_URL]
 
 
 @parametrize_feed_faults

@@ -1,9 +1,10 @@
 """Downloads the zones of warnings that have no polygon. It is a separate job, so that it delays no other warning."""
 
 import asyncio
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from contextlib import suppress
 from datetime import datetime, timedelta
+from typing import NamedTuple
 
 import httpx
 import structlog
@@ -20,7 +21,7 @@ from rainsweep.layers.warnings.models import WarningZoneRow
 from rainsweep.layers.warnings.parser import parse_zone
 from rainsweep.layers.warnings.schemas import WarningMessage
 from rainsweep.runtime import Runtime
-from rainsweep.upstream.client import UpstreamError
+from rainsweep.upstream.client import TransientUpstreamError, UpstreamError
 
 CONCURRENT_REQUEST_COUNT = 6
 REQUEST_TIMEOUT_SECONDS = 8
@@ -29,10 +30,15 @@ RUN_TIMEOUT_SECONDS = 10
 MAX_ZONES_PER_RUN = 150
 # NWS revises zone boundaries about twice a year.
 REFRESH_INTERVAL = timedelta(days=30)
-# Shorter than the job's interval: a failed zone is retried by the next run, after the zones not yet tried.
-RETRY_INTERVAL = timedelta(seconds=15)
 
 logger = structlog.get_logger()
+
+
+class ZoneDownloads(NamedTuple):
+    # Has None for a failed download, and omits the paths that were deferred.
+    area_by_path: dict[str, bytes | None]
+    # The failures that are not the zone's own: 5xx, 429, timeouts and connection errors.
+    outage_error_by_path: dict[str, Exception]
 
 
 def list_required_zones(messages: Sequence[WarningMessage]) -> list[str]:
@@ -41,15 +47,20 @@ def list_required_zones(messages: Sequence[WarningMessage]) -> list[str]:
 
 
 async def ingest_zones(runtime: Runtime, session: AsyncSession) -> JobResult:
+    """Fails if an outage leaves a zone without a boundary, unless the run downloaded others for the matcher."""
     time = runtime.get_time()
     due_paths = await _find_due_zones(session, time)
-    area_by_path = await _download_zones(runtime, due_paths[:MAX_ZONES_PER_RUN])
+    area_by_path, outage_error_by_path = await _download_zones(runtime, due_paths[:MAX_ZONES_PER_RUN])
     for path, area_wkb in area_by_path.items():
         await _store_zone(session, path, area_wkb, time)
 
     downloaded_count = sum(area_wkb is not None for area_wkb in area_by_path.values())
     if downloaded_count:
         await publish_notification(session, LAYER_CHANGED_TOPIC, WARNINGS_FEED.layer_id)
+    elif unavailable_path := await _find_zone_without_area(session, outage_error_by_path):
+        # A rollback would forget the attempts, and the same zones would precede the untried ones in every run.
+        await session.commit()
+        raise outage_error_by_path[unavailable_path]
     counts = {
         "downloaded_count": downloaded_count,
         "failed_count": len(area_by_path) - downloaded_count,
@@ -70,9 +81,15 @@ async def _find_due_zones(session: AsyncSession, time: datetime) -> list[str]:
     return sorted(due_paths, key=lambda path: path in due_time_by_path)
 
 
-async def _download_zones(runtime: Runtime, paths: Sequence[str]) -> dict[str, bytes | None]:
-    """The result has None for a failed download, and omits the paths that were deferred."""
+async def _find_zone_without_area(session: AsyncSession, paths: Iterable[str]) -> str | None:
+    return await session.scalar(
+        select(WarningZoneRow.path).where(WarningZoneRow.path.in_(paths), WarningZoneRow.area_wkb.is_(None)).limit(1)
+    )
+
+
+async def _download_zones(runtime: Runtime, paths: Sequence[str]) -> ZoneDownloads:
     area_by_path: dict[str, bytes | None] = {}
+    outage_error_by_path: dict[str, Exception] = {}
     remaining_paths = iter(paths)
 
     async def download_remaining_zones() -> None:
@@ -82,13 +99,19 @@ async def _download_zones(runtime: Runtime, paths: Sequence[str]) -> dict[str, b
             except (UpstreamError, ValueError) as error:
                 logger.warning("zone_download_failed", path=path, error=str(error))
                 area_by_path[path] = None
-                if isinstance(error, UpstreamError) and error.status_code == httpx.codes.TOO_MANY_REQUESTS:
+                if isinstance(error, TransientUpstreamError) or _is_rate_limited(error):
+                    outage_error_by_path[path] = error
+                if _is_rate_limited(error):
                     return
 
     with suppress(TimeoutError):
         async with asyncio.timeout(RUN_TIMEOUT_SECONDS):
             await asyncio.gather(*(download_remaining_zones() for _ in range(CONCURRENT_REQUEST_COUNT)))
-    return area_by_path
+    return ZoneDownloads(area_by_path, outage_error_by_path)
+
+
+def _is_rate_limited(error: Exception) -> bool:
+    return isinstance(error, UpstreamError) and error.status_code == httpx.codes.TOO_MANY_REQUESTS
 
 
 async def _download_zone(runtime: Runtime, path: str) -> bytes:
@@ -100,8 +123,8 @@ async def _download_zone(runtime: Runtime, path: str) -> bytes:
 
 
 async def _store_zone(session: AsyncSession, path: str, area_wkb: bytes | None, time: datetime) -> None:
-    """A failed download (`area_wkb` is None) keeps the stored boundary."""
-    values: dict[str, object] = {"next_download_at": time + RETRY_INTERVAL}
+    """A failed download (`area_wkb` is None) keeps the stored boundary, and is due again in the next run."""
+    values: dict[str, object] = {"next_download_at": time}
     if area_wkb is not None:
         values = {"next_download_at": time + REFRESH_INTERVAL, "area_wkb": area_wkb}
     statement = insert(WarningZoneRow).values(path=path, **values)

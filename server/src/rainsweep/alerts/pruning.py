@@ -5,16 +5,23 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.alerts.models import AlertEventRow, BulletinRow, StormStateRow
 from rainsweep.jobs.job import Job, JobResult
+from rainsweep.layers.warnings.feed import WARNINGS_FEED
+from rainsweep.layers.warnings.lifecycle import select_snapshot_messages
 from rainsweep.runtime import Runtime
 
 ALERT_RETENTION = timedelta(days=30)
 
 
 async def prune_alerts(runtime: Runtime, session: AsyncSession) -> JobResult:
-    cutoff = runtime.get_time() - ALERT_RETENTION
-    # Counted from the expiry, because the event is what stops a long warning from alerting again.
+    now = runtime.get_time()
+    cutoff = now - ALERT_RETENTION
+    snapshot = await WARNINGS_FEED.load_snapshot(session)
+    # The event is what stops a long warning from alerting again, also for a device that left it and returns.
+    active_ids = [message.id for message in select_snapshot_messages(snapshot, now)] if snapshot else []
     deleted_numbers = await session.scalars(
-        delete(AlertEventRow).where(AlertEventRow.expires_at < cutoff).returning(AlertEventRow.sequence_number)
+        delete(AlertEventRow)
+        .where(AlertEventRow.expires_at < cutoff, AlertEventRow.source_id.not_in(active_ids))
+        .returning(AlertEventRow.sequence_number)
     )
     deleted_count = len(deleted_numbers.all())
     is_quoted = exists().where(AlertEventRow.bulletin_digest == BulletinRow.digest)

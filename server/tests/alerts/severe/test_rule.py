@@ -3,7 +3,7 @@ from uuid import UUID
 from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
-from rainsweep.alerts.severe.rule import WarningRecipient, match_warnings
+from rainsweep.alerts.severe.rule import EventVersion, WarningRecipient, match_warnings
 from rainsweep.layers.warnings.parser import parse_alert_feed
 from rainsweep.layers.warnings.service import ActiveWarning
 from tests.support.hazards import ISSUE_TIME, build_square, build_warning_feature, encode_features
@@ -29,7 +29,8 @@ def test_moving_device_is_alerted_exactly_once_to_each_warning_that_contained_it
     for messages, device_lon in runs:
         recipient = WarningRecipient(UUID(int=1), 39, device_lon, False, None, "UTC", False)
         warnings = [build_warning(*message) for message in messages]
-        drafts = match_warnings(warnings, [recipient], set(alerted_keys), ISSUE_TIME).drafts
+        version_by_key = dict.fromkeys(alerted_keys, EventVersion(ISSUE_TIME, ISSUE_TIME, None))
+        drafts = match_warnings(warnings, [recipient], version_by_key, ISSUE_TIME).drafts
         alerted_keys += [(draft.source_id, device_id) for draft in drafts for device_id in draft.device_ids]
         expected_keys |= {
             (warning.message.id, recipient.device_id)

@@ -1,21 +1,15 @@
 import asyncio
-from collections.abc import Set
+from collections.abc import Mapping, Set
 from datetime import datetime, timedelta
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rainsweep.alerts.events import (
-    IS_PENDING,
-    AlertKey,
-    expire_events,
-    insert_events,
-    load_alerted_keys,
-    load_alerted_source_ids,
-)
+from rainsweep.alerts.events import IS_PENDING, AlertKey, expire_events, insert_events, load_alerted_source_ids
 from rainsweep.alerts.models import AlertEventRow
 from rainsweep.alerts.severe.recipients import load_nearby_recipients
-from rainsweep.alerts.severe.rule import WarningDecision, can_notify, match_warnings
+from rainsweep.alerts.severe.revisions import load_event_versions, revise_events
+from rainsweep.alerts.severe.rule import EventVersion, WarningDecision, can_notify, match_warnings
 from rainsweep.database.id_sets import select_ids
 from rainsweep.jobs.job import Job, JobResult
 from rainsweep.layers.warnings.feed import INGEST_WARNINGS
@@ -34,23 +28,29 @@ async def match_severe_alerts(runtime: Runtime, session: AsyncSession) -> JobRes
 
     # A new warning goes to the sender at once. The others are matched again by the next run.
     new_warnings = [warning for warning in warnings if warning.message.id not in alerted_ids]
-    decision = await _match_nearby_devices(session, new_warnings, set(), now)
+    decision = await _match_nearby_devices(session, new_warnings, {}, now)
     withdrawn_count = 0
     if not decision.drafts:
-        alerted_keys = await load_alerted_keys(session, "severe", alerted_ids)
-        decision = await _match_nearby_devices(session, warnings, alerted_keys, now)
+        version_by_key = await load_event_versions(session, alerted_ids)
+        decision = await _match_nearby_devices(session, warnings, version_by_key, now)
         withdrawn_count = await _withdraw_uncovered_events(session, decision.covered_keys)
 
     alert_count = await insert_events(session, decision.drafts, now)
-    counts = {"warning_count": len(warnings), "alert_count": alert_count, "withdrawn_count": withdrawn_count}
+    revised_count = await revise_events(session, decision.revisions, now)
+    counts = {
+        "warning_count": len(warnings),
+        "alert_count": alert_count,
+        "revised_count": revised_count,
+        "withdrawn_count": withdrawn_count,
+    }
     return JobResult(counts, has_new_data=alert_count > 0)
 
 
 async def _match_nearby_devices(
-    session: AsyncSession, warnings: list[ActiveWarning], alerted_keys: Set[AlertKey], now: datetime
+    session: AsyncSession, warnings: list[ActiveWarning], version_by_key: Mapping[AlertKey, EventVersion], now: datetime
 ) -> WarningDecision:
     recipients = await load_nearby_recipients(session, warnings) if warnings else []
-    return await asyncio.to_thread(match_warnings, warnings, recipients, alerted_keys, now)
+    return await asyncio.to_thread(match_warnings, warnings, recipients, version_by_key, now)
 
 
 async def _withdraw_uncovered_events(session: AsyncSession, covered_keys: Set[AlertKey]) -> int:

@@ -9,7 +9,9 @@ from fastapi import Depends
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.alerts.events import insert_events
+from rainsweep.alerts.models import AlertEventRow
 from rainsweep.alerts.severe.recipients import load_recipients
+from rainsweep.alerts.severe.revisions import load_event_versions, revise_events
 from rainsweep.alerts.severe.rule import match_warnings
 from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.api.errors import UnavailableError
@@ -32,4 +34,10 @@ async def match_device_warnings(session: AsyncSession, index: WarningIndex, devi
     for recipient in await load_recipients(session, DeviceRow.id == device_id):
         nearby_indices = sorted(index.tree.query(shapely.Point(recipient.lon, recipient.lat)))
         warnings = [index.active.warnings[warning_index] for warning_index in nearby_indices]
-        await insert_events(session, match_warnings(warnings, [recipient], set(), now).drafts, now)
+        if not warnings:
+            return
+        source_ids = [warning.message.id for warning in warnings]
+        version_by_key = await load_event_versions(session, source_ids, AlertEventRow.device_id == device_id)
+        decision = match_warnings(warnings, [recipient], version_by_key, now)
+        await insert_events(session, decision.drafts, now)
+        await revise_events(session, decision.revisions, now)

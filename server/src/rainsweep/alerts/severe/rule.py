@@ -1,16 +1,17 @@
 """Decides which devices to alert to which official warnings."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence, Set
+from collections.abc import Iterator, Mapping, Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
 import numpy as np
 
-from rainsweep.alerts.events import AlertDraft, AlertKey
+from rainsweep.alerts.events import AlertDraft, AlertKey, compute_bulletin_digest
 from rainsweep.alerts.severe.wording import format_official_text, format_warning_body
 from rainsweep.alerts.wording import ClockFormat
+from rainsweep.layers.warnings.schemas import WarningMessage
 from rainsweep.layers.warnings.service import ActiveWarning
 
 
@@ -24,8 +25,19 @@ class WarningRecipient(NamedTuple):
     uses_24_hour_clock: bool
 
 
+class EventVersion(NamedTuple):
+    """The values that show whether an event is up to date with its warning."""
+
+    ends_at: datetime | None
+    expires_at: datetime
+    # None for a delivered event, whose text no longer changes.
+    bulletin_digest: str | None
+
+
 class WarningDecision(NamedTuple):
     drafts: list[AlertDraft]
+    # For the existing events whose warning has changed.
+    revisions: list[AlertDraft]
     # Every warning and device inside it, alerted now or earlier.
     covered_keys: set[AlertKey]
 
@@ -33,19 +45,27 @@ class WarningDecision(NamedTuple):
 def match_warnings(
     warnings: Sequence[ActiveWarning],
     recipients: Sequence[WarningRecipient],
-    alerted_keys: Set[AlertKey],
+    version_by_key: Mapping[AlertKey, EventVersion],
     now: datetime,
 ) -> WarningDecision:
-    decision = WarningDecision([], set())
+    decision = WarningDecision([], [], set())
     for warning, covered_recipients in _find_covered_recipients(warnings, recipients):
-        new_recipients = []
+        current_versions = _list_current_versions(warning.message)
+        new_recipients, outdated_recipients = [], []
         for recipient in covered_recipients:
             key = (warning.message.id, recipient.device_id)
-            if key not in alerted_keys and key not in decision.covered_keys:
-                new_recipients.append(recipient)
+            if key in decision.covered_keys:
+                continue
             decision.covered_keys.add(key)
+            version = version_by_key.get(key)
+            if version is None:
+                new_recipients.append(recipient)
+            elif version not in current_versions:
+                outdated_recipients.append(recipient)
         if new_recipients:
             decision.drafts.extend(_build_drafts(warning, new_recipients, now))
+        if outdated_recipients:
+            decision.revisions.extend(_build_drafts(warning, outdated_recipients, now))
     return decision
 
 
@@ -68,6 +88,16 @@ def _find_covered_recipients(
         yield warning, [recipients[index] for index in indices[warning.contains_points(lats[indices], lons[indices])]]
 
 
+def _get_announced_end(message: WarningMessage) -> datetime | None:
+    return None if message.is_open_ended else message.ends_at
+
+
+def _list_current_versions(message: WarningMessage) -> list[EventVersion]:
+    """Return the versions that a delivered and a pending event of `message` have."""
+    digests = (None, compute_bulletin_digest(format_official_text(message)))
+    return [EventVersion(_get_announced_end(message), message.ends_at, digest) for digest in digests]
+
+
 def _build_drafts(warning: ActiveWarning, recipients: Sequence[WarningRecipient], now: datetime) -> list[AlertDraft]:
     """Recipients who get the same wording share a draft."""
     device_ids_by_wording = defaultdict(list)
@@ -88,7 +118,7 @@ def _build_drafts(warning: ActiveWarning, recipients: Sequence[WarningRecipient]
             lat=position.y,
             lon=position.x,
             starts_at=message.starts_at,
-            ends_at=None if message.is_open_ended else message.ends_at,
+            ends_at=_get_announced_end(message),
             expires_at=message.ends_at,
         )
         for (place_name, clock_format), device_ids in device_ids_by_wording.items()

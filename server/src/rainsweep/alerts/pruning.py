@@ -4,6 +4,7 @@ from sqlalchemy import delete, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.alerts.models import AlertEventRow, BulletinRow, StormStateRow
+from rainsweep.alerts.severe.source_ids import collect_source_ids
 from rainsweep.jobs.job import Job, JobResult
 from rainsweep.layers.warnings.feed import WARNINGS_FEED
 from rainsweep.layers.warnings.lifecycle import select_snapshot_messages
@@ -17,7 +18,7 @@ async def prune_alerts(runtime: Runtime, session: AsyncSession) -> JobResult:
     cutoff = now - ALERT_RETENTION
     snapshot = await WARNINGS_FEED.load_snapshot(session)
     # The event is what stops a long warning from alerting again, also for a device that left it and returns.
-    active_ids = [message.id for message in select_snapshot_messages(snapshot, now)] if snapshot else []
+    active_ids = collect_source_ids(select_snapshot_messages(snapshot, now) if snapshot else [])
     deleted_numbers = await session.scalars(
         delete(AlertEventRow)
         .where(AlertEventRow.expires_at < cutoff, AlertEventRow.source_id.not_in(active_ids))

@@ -10,6 +10,7 @@ from rainsweep.alerts.models import AlertEventRow
 from rainsweep.alerts.severe.recipients import load_nearby_recipients
 from rainsweep.alerts.severe.revisions import load_event_versions, revise_events
 from rainsweep.alerts.severe.rule import EventVersion, WarningDecision, can_notify, match_warnings
+from rainsweep.alerts.severe.source_ids import collect_source_ids
 from rainsweep.database.id_sets import select_ids
 from rainsweep.jobs.job import Job, JobResult
 from rainsweep.layers.warnings.feed import INGEST_WARNINGS
@@ -24,10 +25,11 @@ async def match_severe_alerts(runtime: Runtime, session: AsyncSession) -> JobRes
     warnings = list(filter(can_notify, active.warnings)) if active else []
     # Once expired, the undelivered event of a warning that has been extended is renewed below.
     await expire_events(session, AlertEventRow.kind == "severe", AlertEventRow.expires_at <= now)
-    alerted_ids = await load_alerted_source_ids(session, "severe", (warning.message.id for warning in warnings))
+    source_ids = collect_source_ids(warning.message for warning in warnings)
+    alerted_ids = await load_alerted_source_ids(session, "severe", source_ids)
 
     # A new warning goes to the sender at once. The others are matched again by the next run.
-    new_warnings = [warning for warning in warnings if warning.message.id not in alerted_ids]
+    new_warnings = [warning for warning in warnings if alerted_ids.isdisjoint(collect_source_ids([warning.message]))]
     decision = await _match_nearby_devices(session, new_warnings, {}, now)
     withdrawn_count = 0
     if not decision.drafts:

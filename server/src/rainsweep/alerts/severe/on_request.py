@@ -13,6 +13,7 @@ from rainsweep.alerts.models import AlertEventRow
 from rainsweep.alerts.severe.recipients import load_recipients
 from rainsweep.alerts.severe.revisions import load_event_versions, revise_events
 from rainsweep.alerts.severe.rule import match_warnings
+from rainsweep.alerts.severe.source_ids import collect_source_ids
 from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.api.errors import UnavailableError
 from rainsweep.devices.models import DeviceRow
@@ -36,7 +37,7 @@ async def match_device_warnings(session: AsyncSession, index: WarningIndex, devi
         warnings = [index.active.warnings[warning_index] for warning_index in nearby_indices]
         if not warnings:
             return
-        source_ids = [warning.message.id for warning in warnings]
+        source_ids = collect_source_ids(warning.message for warning in warnings)
         version_by_key = await load_event_versions(session, source_ids, AlertEventRow.device_id == device_id)
         decision = match_warnings(warnings, [recipient], version_by_key, now)
         await insert_events(session, decision.drafts, now)

@@ -9,6 +9,7 @@ from uuid import UUID
 import numpy as np
 
 from rainsweep.alerts.events import AlertDraft, AlertKey, compute_bulletin_digest
+from rainsweep.alerts.severe.source_ids import get_emergency_source_id, get_source_id
 from rainsweep.alerts.severe.wording import format_official_text, format_warning_body
 from rainsweep.alerts.wording import ClockFormat
 from rainsweep.layers.warnings.schemas import WarningMessage
@@ -50,10 +51,16 @@ def match_warnings(
 ) -> WarningDecision:
     decision = WarningDecision([], [], set())
     for warning, covered_recipients in _find_covered_recipients(warnings, recipients):
+        own_id, emergency_id = get_source_id(warning.message), get_emergency_source_id(warning.message)
         current_versions = _list_current_versions(warning.message)
-        new_recipients, outdated_recipients = [], []
+        new_recipients = []
+        outdated_recipients_by_source_id = defaultdict(list)
         for recipient in covered_recipients:
-            key = (warning.message.id, recipient.device_id)
+            # A device's event for the emergency also stands for the plain warning.
+            emergency_key = (emergency_id, recipient.device_id)
+            has_emergency = emergency_key in version_by_key or emergency_key in decision.covered_keys
+            source_id = emergency_id if has_emergency else own_id
+            key = (source_id, recipient.device_id)
             if key in decision.covered_keys:
                 continue
             decision.covered_keys.add(key)
@@ -61,11 +68,11 @@ def match_warnings(
             if version is None:
                 new_recipients.append(recipient)
             elif version not in current_versions:
-                outdated_recipients.append(recipient)
+                outdated_recipients_by_source_id[source_id].append(recipient)
         if new_recipients:
-            decision.drafts.extend(_build_drafts(warning, new_recipients, now))
-        if outdated_recipients:
-            decision.revisions.extend(_build_drafts(warning, outdated_recipients, now))
+            decision.drafts.extend(_build_drafts(warning, own_id, new_recipients, now))
+        for source_id, outdated_recipients in outdated_recipients_by_source_id.items():
+            decision.revisions.extend(_build_drafts(warning, source_id, outdated_recipients, now))
     return decision
 
 
@@ -98,7 +105,9 @@ def _list_current_versions(message: WarningMessage) -> list[EventVersion]:
     return [EventVersion(_get_announced_end(message), message.ends_at, digest) for digest in digests]
 
 
-def _build_drafts(warning: ActiveWarning, recipients: Sequence[WarningRecipient], now: datetime) -> list[AlertDraft]:
+def _build_drafts(
+    warning: ActiveWarning, source_id: str, recipients: Sequence[WarningRecipient], now: datetime
+) -> list[AlertDraft]:
     """Recipients who get the same wording share a draft."""
     device_ids_by_wording = defaultdict(list)
     for recipient in recipients:
@@ -111,7 +120,7 @@ def _build_drafts(warning: ActiveWarning, recipients: Sequence[WarningRecipient]
         AlertDraft(
             device_ids=device_ids,
             kind="severe",
-            source_id=message.id,
+            source_id=source_id,
             title=message.title,
             body=format_warning_body(message, place_name, clock_format, now),
             official_text=official_text,

@@ -18,7 +18,8 @@ from rainsweep.alerts.models import AlertEventRow
 from rainsweep.alerts.severe.rule import EventVersion
 
 REVISE_EVENTS = text(f"""
-    WITH draft AS ({SELECT_DRAFT_ROWS}), revision AS (
+    -- If the draft is inlined, PostgreSQL expands its device ids once per event, which takes quadratic time.
+    WITH draft AS MATERIALIZED ({SELECT_DRAFT_ROWS}), revision AS (
         SELECT event.id, event.acknowledged_at IS NOT NULL AS is_delivered, draft.*
         FROM alert_event AS event JOIN draft USING (kind, source_id, device_id)
         -- Waiting for a locked event could deadlock with a batch of acknowledgements. The next run revises it.

@@ -1,7 +1,7 @@
 import pytest
 
 from rainsweep.radar.settings import RadarSettings
-from tests.support.alerts import ALERT_FEED_URLS, ingest_quakes
+from tests.support.alerts import ALERT_FEED_URLS, ingest_quakes, ingest_warnings
 from tests.support.model_cycles import store_model_cycle
 from tests.support.radar import store_radar_frames
 
@@ -41,6 +41,12 @@ async def test_future_radar_image_is_not_storable(client, runtime):
     frames = (await client.get(f"/radar/future?{POSITION_QUERY}")).json()["frames"]
 
     assert get_cache_control(await client.get(frames[0]["path"])) == NO_STORE
+
+
+async def test_warnings_at_a_position_are_not_storable(client, runtime):
+    await ingest_warnings(runtime)
+
+    assert get_cache_control(await client.get(f"/warnings?{POSITION_QUERY}")) == NO_STORE
 
 
 async def test_search_is_not_storable(client):

@@ -26,7 +26,6 @@ async def require_model_cycle(runtime: Runtime, error_code: str) -> ModelCycle:
 
 async def compute_forecast(runtime: Runtime, lat: float, lon: float) -> Forecast:
     cycle = await require_model_cycle(runtime, "forecast_unavailable")
-    # Whole minutes keep the body, and so its ETag, stable between requests.
     now = runtime.get_time().replace(second=0, microsecond=0)
     radar_observation = await _find_radar_observation(runtime, lat, lon)
     return await asyncio.to_thread(build_forecast, ModelPoint(cycle, lat, lon), now, radar_observation)

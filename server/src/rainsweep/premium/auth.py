@@ -1,7 +1,5 @@
 """The gate of every premium endpoint."""
 
-from fastapi import Response
-
 from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.api.errors import ForbiddenError
 from rainsweep.api.tokens import BearerToken
@@ -9,12 +7,8 @@ from rainsweep.devices.auth import authenticate_device
 from rainsweep.devices.models import DeviceRow
 from rainsweep.premium.models import EntitlementRow
 
-# A route that returns its own Response must set these itself.
-PREMIUM_CACHE_HEADERS = {"Cache-Control": "private, no-store"}
 
-
-async def get_premium_device(token: BearerToken, runtime: CurrentRuntime, response: Response) -> DeviceRow:
-    response.headers.update(PREMIUM_CACHE_HEADERS)
+async def get_premium_device(token: BearerToken, runtime: CurrentRuntime) -> DeviceRow:
     # The request's session would hold a pooled connection while the route waits for a radar volume.
     async with runtime.create_session() as session:
         device = await authenticate_device(session, runtime.settings, token)

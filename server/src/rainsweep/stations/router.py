@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends, Path, Query, Response
 from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.api.errors import NotFoundError
 from rainsweep.api.schemas import Latitude, Longitude
-from rainsweep.premium.auth import PREMIUM_CACHE_HEADERS, get_premium_device
+from rainsweep.premium.auth import get_premium_device
 from rainsweep.stations.cache import StationCache
 from rainsweep.stations.frames import FRAME_ID_PATTERN, FrameKey
 from rainsweep.stations.georeferencing import read_gate
@@ -66,7 +66,7 @@ async def get_station_tile(
     if not (0 <= x < 2**z and 0 <= y < 2**z):
         raise NotFoundError("tile_not_found", f"x and y must be from 0 to {2**z - 1} at zoom {z}.")
     png = await runtime.get_component(StationCache).load_tile(key, z, x, y)
-    return Response(png, media_type="image/png", headers=PREMIUM_CACHE_HEADERS)
+    return Response(png, media_type="image/png")
 
 
 @router.get("/{stationId}/frames/{frameId}/gate")

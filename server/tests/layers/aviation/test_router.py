@@ -113,6 +113,14 @@ async def test_invalid_airport_bounds_are_refused(client, change):
     assert (await client.get("/layers/aviation/airports", params=KANSAS_BOUNDS | change)).status_code == 422
 
 
+async def test_airports_are_not_storable(client, ingest_source):
+    await ingest_source("metars")
+
+    response = await client.get("/layers/aviation/airports", params=KANSAS_BOUNDS)
+
+    assert response.headers["Cache-Control"] == "private, no-store"
+
+
 async def test_old_metar_is_hidden(client, ingest_source, clock):
     await ingest_source("metars")
     clock.advance_time(hours=2)

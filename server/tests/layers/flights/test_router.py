@@ -49,6 +49,10 @@ async def test_flight_has_position_altitude_and_speed(client):
     assert (await get_flight(client)).items() >= expected.items()
 
 
+async def test_flight_is_not_storable(client):
+    assert (await request_flight(client)).headers["Cache-Control"] == "private, no-store"
+
+
 async def test_later_candidate_is_found(client, upstream):
     upstream.set_response(AIRCRAFT_URL, content=encode_reports(build_report(flight="GEC8160")))
 

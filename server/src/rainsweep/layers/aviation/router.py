@@ -3,7 +3,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
 
-from rainsweep.api.caching import build_public_response, encode_json_body
+from rainsweep.api.caching import build_private_response, encode_json_body
 from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.layers.aviation.feeds import LAYER_ID
 from rainsweep.layers.aviation.schemas import AirportBounds, Airports, AviationAdvisories
@@ -25,4 +25,4 @@ async def get_airports(
 ) -> Response:
     """Airports within the bounds that have a recent METAR."""
     airports = await find_airports(runtime, bounds)
-    return build_public_response(request, await asyncio.to_thread(encode_json_body, airports), max_age_seconds=0)
+    return build_private_response(request, await asyncio.to_thread(encode_json_body, airports))

@@ -3,7 +3,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
 
-from rainsweep.api.caching import build_public_response, encode_json_body
+from rainsweep.api.caching import build_private_response, encode_json_body
 from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.api.errors import InvalidRequestError
 from rainsweep.api.rate_limit import get_client_address
@@ -24,4 +24,4 @@ async def find_flight(request: Request, runtime: CurrentRuntime, ident: TypedIde
     except ValueError as error:
         raise InvalidRequestError("invalid_ident", str(error)) from error
     flight = await runtime.get_component(FlightFinder).find_flight(callsigns, get_client_address(request))
-    return build_public_response(request, await asyncio.to_thread(encode_json_body, flight), max_age_seconds=0)
+    return build_private_response(request, await asyncio.to_thread(encode_json_body, flight))

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
 
-from rainsweep.api.caching import build_public_response, encode_json_body
+from rainsweep.api.caching import build_private_response, encode_json_body
 from rainsweep.api.dependencies import CurrentRuntime
 from rainsweep.api.errors import NotFoundError
 from rainsweep.api.schemas import Coordinates
@@ -27,7 +27,7 @@ async def get_warnings_at_point(
 ) -> Response:
     """The warnings, watches and advisories whose exact area contains the point."""
     response = await find_warnings_at(runtime, point.lat, point.lon)
-    return build_public_response(request, encode_json_body(response), max_age_seconds=0)
+    return build_private_response(request, encode_json_body(response))
 
 
 @router.get("/warnings/{message_id}")

@@ -5,7 +5,7 @@ from pydantic import TypeAdapter
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rainsweep.layers.feed import Feed
-from rainsweep.layers.parsing import ParsedFeed, parse_feature_collection, parse_optional_time
+from rainsweep.layers.parsing import ParsedFeed
 from rainsweep.layers.staleness import AgeLimit, find_newest_time
 from rainsweep.layers.warnings.lifecycle import inherit_warning_ids, select_active_messages
 from rainsweep.layers.warnings.parser import parse_alert_feed
@@ -21,16 +21,12 @@ MAX_FEED_AGE = timedelta(hours=3)
 
 
 async def download_messages(runtime: Runtime, session: AsyncSession, url: str) -> ParsedFeed[WarningMessage]:
-    feed = await runtime.upstream.fetch_parsed(url, _parse_response, headers=GEOJSON_HEADERS)
+    feed = await runtime.upstream.fetch_parsed(url, parse_alert_feed, headers=GEOJSON_HEADERS)
     snapshot = await WARNINGS_FEED.load_snapshot(session)
     previous_messages = snapshot.records if snapshot else []
     if not feed.records and not _can_clear_messages(previous_messages, runtime.get_time()):
         raise UpstreamError(f"the feed went from {len(previous_messages)} messages to none before they had all ended")
     return replace(feed, records=inherit_warning_ids(feed.records, previous_messages))
-
-
-def _parse_response(body: bytes) -> ParsedFeed[WarningMessage]:
-    return replace(parse_alert_feed(body), published_at=parse_optional_time(parse_feature_collection(body).updated))
 
 
 def _get_publisher_time(feed: ParsedFeed[WarningMessage], now: datetime) -> datetime | None:

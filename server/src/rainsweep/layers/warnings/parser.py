@@ -2,6 +2,7 @@
 
 import re
 from contextlib import suppress
+from dataclasses import replace
 from datetime import UTC
 from typing import Any
 from urllib.parse import urlsplit
@@ -10,7 +11,7 @@ from pydantic import AwareDatetime, Field
 
 from rainsweep.api.schemas import ApiModel
 from rainsweep.geometry import MultiPolygon, build_multi_polygon
-from rainsweep.layers.parsing import ParsedFeed, parse_feature_collection, parse_records
+from rainsweep.layers.parsing import ParsedFeed, parse_feature_collection, parse_optional_time, parse_records
 from rainsweep.layers.warnings.lifecycle import build_warning_id
 from rainsweep.layers.warnings.schemas import Significance, WarningMessage
 from rainsweep.layers.warnings.vtec import parse_vtec
@@ -49,7 +50,9 @@ class ZoneFeature(ApiModel):
 
 
 def parse_alert_feed(body: bytes) -> ParsedFeed[WarningMessage]:
-    return parse_records(parse_feature_collection(body).features, _parse_message)
+    collection = parse_feature_collection(body)
+    feed = parse_records(collection.features, _parse_message)
+    return replace(feed, published_at=parse_optional_time(collection.updated))
 
 
 def parse_zone(body: bytes) -> MultiPolygon:

@@ -40,7 +40,7 @@ class LocationFix(Coordinates):
 
 
 class DeviceLocale(ApiModel):
-    """Determines the units and clock times in alert text."""
+    """Determines the clock times, speeds and distances in alert text. No alert reads the other two units."""
 
     time_zone: Annotated[str, AfterValidator(validate_time_zone)]
     temperature_unit: TemperatureUnit

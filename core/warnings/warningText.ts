@@ -1,7 +1,9 @@
 import type { WarningOutline } from '@/core/api/generated';
 import { DAY_MS, formatDuration, formatTimestamp, MINUTE_MS } from '@/core/time';
 
-type Period = Pick<WarningOutline, 'startsAt' | 'endsAt'>;
+type Period = Pick<WarningOutline, 'startsAt' | 'endsAt' | 'isOpenEnded'>;
+
+const OPEN_ENDED_DETAIL = 'No end time announced';
 
 function formatRemainingTime(durationMs: number): string {
   return durationMs < 2 * DAY_MS
@@ -10,15 +12,18 @@ function formatRemainingTime(durationMs: number): string {
 }
 
 export function describeWarningPeriod(
-  { startsAt, endsAt }: Period,
+  { startsAt, endsAt, isOpenEnded }: Period,
   now: number,
   uses24HourClock: boolean,
 ): { headline: string; detail: string } {
   const endText = formatTimestamp(endsAt, now, uses24HourClock);
   // The margin keeps a warning that was just issued in effect on a phone whose clock is behind.
-  return Date.parse(startsAt) > now + 5 * MINUTE_MS
-    ? { headline: `Starts ${formatTimestamp(startsAt, now, uses24HourClock)}`, detail: `Ends ${endText}` }
-    : { headline: `In effect until ${endText}`, detail: `${formatRemainingTime(Date.parse(endsAt) - now)} left` };
+  if (Date.parse(startsAt) > now + 5 * MINUTE_MS) {
+    const headline = `Starts ${formatTimestamp(startsAt, now, uses24HourClock)}`;
+    return { headline, detail: isOpenEnded ? OPEN_ENDED_DETAIL : `Ends ${endText}` };
+  }
+  if (isOpenEnded) return { headline: 'In effect until further notice', detail: OPEN_ENDED_DETAIL };
+  return { headline: `In effect until ${endText}`, detail: `${formatRemainingTime(Date.parse(endsAt) - now)} left` };
 }
 
 /** `placeName` is given when the warning covers that place as well as the phone. */

@@ -64,3 +64,21 @@ test('local warning at the phone and a place', async ({ page }) => {
   await page.getByRole('tab', { name: 'Alerts' }).click();
   await captureScreen(page, 'local-warning-shared-alerts');
 });
+
+test('different warnings at the phone and a place', async ({ page }) => {
+  const tornadoWarning = buildTornadoWarning();
+  const event = 'Flood Warning';
+  const floodWarning = { ...tornadoWarning, id: 'flood', event, title: event, isOpenEnded: true };
+  await stubPointWarnings(page, [tornadoWarning]);
+  await page.route(`${API_URL}/warnings?lat=${SCHOOL.lat}&*`, (route) =>
+    route.fulfill({ json: { updatedAt: new Date().toISOString(), warnings: [floodWarning] } }),
+  );
+  await seedStoredValue(page, SAVED_PLACES, { places: [SCHOOL], useSavedPlaceId: null });
+  await openApp(page);
+  await page.getByRole('button', { name: /^Topeka/ }).click();
+  await page.getByRole('radio', { name: SCHOOL.name }).click();
+  await expect(page.getByText(/further notice/)).toBeVisible();
+  await captureScreen(page, 'local-warnings-different-map');
+  await page.getByRole('button', { name: /^Flood Warning/ }).click();
+  await captureScreen(page, 'local-warning-open-ended');
+});

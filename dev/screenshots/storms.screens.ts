@@ -38,6 +38,14 @@ test('storms for a premium user', async ({ page }) => {
   await captureScreen(page, 'storms-layer');
 });
 
+test('storm forecasts that failed', async ({ page }) => {
+  await page.route('**/layers/storms/*', (route) => route.abort());
+  await openPremiumApp(page, '/', { layerPrefs });
+  await expect(page.getByText(/Marlow’s forecast/)).toBeVisible();
+  await expect(page.getByText(/^Premium is unlocked/)).toBeHidden();
+  await captureScreen(page, 'storms-forecast-failed');
+});
+
 test('storm without a cone', async ({ page }) => {
   const typhoon = await fetchStorm(page, 'JTWC');
   await openPremiumApp(page, `/storms/${typhoon.id}`, { layerPrefs });

@@ -18,6 +18,7 @@ export const WARNING_AT_HOME: WeatherWarning = {
   issuedAt: '2026-07-28T10:57:00Z',
   startsAt: '2026-07-28T10:57:00Z',
   endsAt: '2026-07-28T11:45:00Z',
+  isOpenEnded: false,
 };
 
 export function buildAlert(sequenceNumber: number, fields: Partial<AlertEvent> = {}): AlertEvent {

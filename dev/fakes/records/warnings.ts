@@ -27,6 +27,7 @@ function buildOutline(
     isEmergency: false,
     startsAt: '2026-07-28T10:55:00Z',
     endsAt: significance === 'warning' ? '2026-07-28T11:40:00Z' : '2026-07-28T23:00:00Z',
+    isOpenEnded: false,
     area: buildRectangle(bounds),
   };
 }

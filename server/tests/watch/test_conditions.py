@@ -104,6 +104,12 @@ async def test_most_urgent_warning_is_shown_and_the_others_are_counted(client, r
     assert warning == {"status": "active", "label": "Tornado Warning", "detail": "Until 6:40 AM · 1 more"}
 
 
+async def test_open_ended_warning_has_no_end_time(client, runtime, upstream):
+    await ingest_warnings(runtime, upstream, build_flood_watch(ends=None))
+
+    assert (await fetch_conditions(client))["warning"]["detail"] == "Until further notice"
+
+
 async def test_warning_that_starts_tomorrow_names_the_day(client, runtime, upstream, clock):
     start_time = clock.get_time() + timedelta(days=1)
     end_time = start_time + timedelta(hours=6)

@@ -12,7 +12,7 @@ import { AppText } from '@/ui/common/AppText';
 import { getWarningColor } from './warningStyles';
 
 interface WarningPeriodProps {
-  warning: Pick<WarningOutline, 'event' | 'isEmergency' | 'startsAt' | 'endsAt'>;
+  warning: Pick<WarningOutline, 'event' | 'isEmergency' | 'startsAt' | 'endsAt' | 'isOpenEnded'>;
 }
 
 export function WarningPeriod({ warning }: WarningPeriodProps): ReactNode {

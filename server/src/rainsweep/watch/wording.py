@@ -50,6 +50,8 @@ def describe_warnings(warnings: list[WeatherWarning], clock: LocalClock) -> Watc
     warning, *other_warnings = warnings
     if warning.starts_at > clock.now:
         period = f"From {clock.format_day_and_time(warning.starts_at)}"
+    elif warning.is_open_ended:
+        period = "Until further notice"
     else:
         period = f"Until {clock.format_day_and_time(warning.ends_at)}"
     detail = f"{period} · {len(other_warnings)} more" if other_warnings else period

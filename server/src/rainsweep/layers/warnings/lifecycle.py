@@ -9,8 +9,8 @@ from rainsweep.layers.feed import Snapshot
 from rainsweep.layers.warnings.schemas import Significance, WarningMessage
 
 EMERGENCY_SUFFIX = ".emergency"
-# An open-ended warning survives a short outage of the feed, but is not shown indefinitely.
-OPEN_ENDED_VALIDITY = timedelta(hours=2)
+# An open-ended warning outlasts an outage or a stale feed, but is not shown indefinitely.
+OPEN_ENDED_VALIDITY = timedelta(hours=12)
 # These precede the other events of their significance, in the order of the NWS hazard map.
 URGENT_EVENTS = (
     "Tsunami Warning",

@@ -9,6 +9,15 @@ it.each([
   expect(describeWarningPeriod(TORNADO_OUTLINE, Date.parse(time), true)).toEqual({ headline, detail });
 });
 
+it.each([
+  ['2026-07-28T11:02:00Z', 'In effect until further notice'],
+  ['2026-07-27T20:00:00Z', 'Starts Jul 28, 05:55'],
+])('gives an open-ended warning no end time at %s', (time, headline) => {
+  const period = describeWarningPeriod({ ...TORNADO_OUTLINE, isOpenEnded: true }, Date.parse(time), true);
+
+  expect(period).toEqual({ headline, detail: 'No end time announced' });
+});
+
 it('counts the messages of one warning once', () => {
   expect(summarizeVisibleWarnings([TORNADO_OUTLINE, { ...TORNADO_OUTLINE, messageId: 'other' }], 0)).toBe('1 in view');
 });

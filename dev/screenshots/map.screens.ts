@@ -29,6 +29,12 @@ test('map without location', async ({ page }) => {
   await captureScreen(page, 'map-location-denied');
 });
 
+test('map without a fix', async ({ page }) => {
+  await openApp(page, { coordinates: null });
+  await expect(page.getByText('Location not found')).toBeVisible();
+  await captureScreen(page, 'map-location-not-found');
+});
+
 test('map with the next hour', async ({ page }) => {
   await openApp(page, { layerPrefs: { isNextHourVisible: true, loopMinutes: 120 } });
   await getTimeline(page).getByText('+1 h').click();

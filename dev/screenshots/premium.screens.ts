@@ -86,6 +86,14 @@ test('tilts', async ({ page }) => {
   await captureScreen(page, 'pro-radar-tilts');
 });
 
+test('scan that is loading', async ({ page }) => {
+  await page.route('**/scan?*', () => {});
+  await openPremiumApp(page, '/pro-radar');
+  await page.getByRole('radio', { name: /^Topeka/ }).click();
+  await expect(page.getByText(/^Premium is unlocked/)).toBeHidden();
+  await captureScreen(page, 'pro-radar-loading');
+});
+
 test('station faults', async ({ page }) => {
   await openPremiumApp(page, '/pro-radar');
   await page.getByRole('radio', { name: /^Hastings/ }).click();

@@ -7,6 +7,8 @@ export const unitsSchema = zDeviceLocale.pick({ temperatureUnit: true, speedUnit
 /** Values are metric everywhere else and are converted here for display. Distances follow the speed unit. */
 export type Units = z.infer<typeof unitsSchema>;
 
+export const NOT_REPORTED = 'Not reported';
+
 export const KMH_PER_KNOT = 1.852;
 export const KMH_PER_METRE_PER_SECOND = 3.6;
 export const KM_PER_MILE = 1.609344;

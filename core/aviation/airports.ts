@@ -1,9 +1,9 @@
 import type { Airport, GetAirportsData } from '@/core/api/generated';
 import { wrapLongitude, type Bounds } from '@/core/geo/coordinates';
 import { HOUR_MS } from '@/core/time';
-import { formatInteger, formatTemperature, KM_PER_MILE, type Units } from '@/core/units';
+import { formatInteger, formatTemperature, KM_PER_MILE, NOT_REPORTED, type Units } from '@/core/units';
 
-import { formatBearing, formatReportedValue, NOT_REPORTED } from './readings';
+import { formatBearing, formatReportedValue } from './readings';
 
 export const MIN_AIRPORT_ZOOM = 5.5;
 

@@ -1,4 +1,4 @@
-export const NOT_REPORTED = 'Not reported';
+import { NOT_REPORTED } from '@/core/units';
 
 export function formatReportedValue(value: number | null, formatValue: (value: number) => string): string {
   return value === null ? NOT_REPORTED : formatValue(value);

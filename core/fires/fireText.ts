@@ -1,5 +1,5 @@
 import type { Fire } from '@/core/api/generated';
-import { formatInteger, type Units } from '@/core/units';
+import { formatInteger, NOT_REPORTED, type Units } from '@/core/units';
 
 const HECTARES_PER_ACRE = 0.404686;
 
@@ -16,7 +16,7 @@ export function formatFireLocation({ county, state }: Fire): string {
 }
 
 export function formatFireSize(acres: number | null, units: Units): string {
-  if (acres === null) return 'Not reported';
+  if (acres === null) return NOT_REPORTED;
   const [area, unit] = units.speedUnit === 'mph' ? [acres, 'acre'] : [acres * HECTARES_PER_ACRE, 'hectare'];
   if (area < 1) return `Under 1 ${unit}`;
   return `${formatInteger(area)} ${unit}${Math.round(area) === 1 ? '' : 's'}`;

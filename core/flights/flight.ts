@@ -1,8 +1,8 @@
 import type { Flight } from '@/core/api/generated';
-import { formatBearing, formatReportedValue, NOT_REPORTED } from '@/core/aviation/readings';
+import { formatBearing, formatReportedValue } from '@/core/aviation/readings';
 import { computeBounds, convertToLonLat, type Bounds } from '@/core/geo/coordinates';
 import { HOUR_MS, MINUTE_MS } from '@/core/time';
-import { formatCompassPoint, formatInteger, formatSpeed, KMH_PER_KNOT, type Units } from '@/core/units';
+import { formatCompassPoint, formatInteger, formatSpeed, KMH_PER_KNOT, NOT_REPORTED, type Units } from '@/core/units';
 
 export const MAX_LIVE_POSITION_AGE_MS = 3 * MINUTE_MS;
 // Spans an ocean crossing without receivers. An older position belongs to an earlier flight.

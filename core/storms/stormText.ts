@@ -1,7 +1,7 @@
 import type { StormMovement, StormSummary } from '@/core/api/generated';
 import { formatCoordinates, type Coordinates } from '@/core/geo/coordinates';
 import { formatClockTime, formatDateTime } from '@/core/time';
-import { convertSpeed, formatSpeed, getSpeedUnitLabel, KMH_PER_KNOT, type Units } from '@/core/units';
+import { convertSpeed, formatSpeed, getSpeedUnitLabel, KMH_PER_KNOT, NOT_REPORTED, type Units } from '@/core/units';
 
 import { getStormIntensity, type StormCategory, type StormIntensity } from './intensity';
 
@@ -30,7 +30,6 @@ export const TEXT_BY_BASIN: Record<StormSummary['basin'], { name: string; stormN
 // Advisories give headings on 16 points, and the synopsis beside this text quotes them.
 const HEADINGS = ['N', 'NNE', 'NE', 'ENE', 'E', 'ESE', 'SE', 'SSE', 'S', 'SSW', 'SW', 'WSW', 'W', 'WNW', 'NW', 'NNW'];
 const WIND_ROUNDING_STEP = 5;
-const NOT_REPORTED = 'Not reported';
 
 /** "TD", "TS", "1" to "5", or "L" for a low. */
 export function abbreviateIntensity({ category, isTropical }: StormIntensity): string {

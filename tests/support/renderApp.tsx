@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { LAYER_PREFS, type LayerPrefs } from '@/core/layerPrefs';
@@ -57,6 +58,14 @@ export async function renderApp({
   await advanceTime();
   await loadMaps(isMapLoading);
   return services;
+}
+
+/** Returns to the foreground after `durationMs`, during which no timer runs. */
+export async function backgroundApp(durationMs: number) {
+  act(() => focusManager.setFocused(false));
+  jest.setSystemTime(Date.now() + durationMs);
+  act(() => focusManager.setFocused(true));
+  await advanceTime();
 }
 
 export async function pressControl(role: string, name: string | RegExp) {

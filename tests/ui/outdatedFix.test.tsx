@@ -1,11 +1,10 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, screen } from 'expo-router/testing-library';
 
 import { SERVER_CLOCK_OFFSET_MS } from '@/core/api/serverClock';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 import { HOME_COORDINATES } from '@/dev/fakes/location';
 import { createFakeServices } from '@/dev/fakes/services';
-import { advanceTime, renderApp, START_TIME } from '@/tests/support/renderApp';
+import { advanceTime, backgroundApp, renderApp, START_TIME } from '@/tests/support/renderApp';
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -15,13 +14,6 @@ const queryNotFoundNotice = () => screen.queryByText('Location not found');
 function renderWithCachedFix(ageMs: number, services = createFakeServices()) {
   services.location.getLastKnownFix = async () => ({ ...HOME_COORDINATES, time: START_TIME - ageMs });
   return renderApp({ services, layerPrefs: { enabled: { radar: false, warnings: false } } });
-}
-
-async function backgroundApp(durationMs: number) {
-  act(() => focusManager.setFocused(false));
-  jest.setSystemTime(Date.now() + durationMs);
-  act(() => focusManager.setFocused(true));
-  await advanceTime();
 }
 
 it('opens at once on a cached fix of any age', async () => {

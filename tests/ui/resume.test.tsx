@@ -1,5 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { NativeModules } from 'react-native';
 
 import { MINUTE_MS } from '@/core/time';
@@ -7,16 +6,9 @@ import { HOME_COORDINATES } from '@/dev/fakes/location';
 import { DENVER } from '@/dev/fakes/records/places';
 import { BACKGROUND_TIMEOUT_MS } from '@/state/useResetOnResume';
 import { dragMap } from '@/tests/support/nativeMap';
-import { advanceTime, pressControl, renderApp } from '@/tests/support/renderApp';
+import { backgroundApp, pressControl, renderApp } from '@/tests/support/renderApp';
 
 const { setStop } = NativeModules.MLRNCameraModule;
-
-async function resumeAfter(durationMs: number) {
-  act(() => focusManager.setFocused(false));
-  jest.setSystemTime(Date.now() + durationMs);
-  act(() => focusManager.setFocused(true));
-  await advanceTime();
-}
 
 beforeEach(() => setStop.mockClear());
 
@@ -25,7 +17,7 @@ describe('after a long time in the background', () => {
     await renderApp();
     await dragMap({ center: DENVER, zoom: 6 });
 
-    await resumeAfter(BACKGROUND_TIMEOUT_MS);
+    await backgroundApp(BACKGROUND_TIMEOUT_MS);
 
     expect(setStop.mock.lastCall[1]).toMatchObject({ center: [HOME_COORDINATES.lon, HOME_COORDINATES.lat] });
   });
@@ -34,7 +26,7 @@ describe('after a long time in the background', () => {
     await renderApp();
     await pressControl('button', 'Pause radar');
 
-    await resumeAfter(BACKGROUND_TIMEOUT_MS);
+    await backgroundApp(BACKGROUND_TIMEOUT_MS);
 
     expect(screen.getByRole('button', { name: 'Pause radar' })).toBeOnTheScreen();
   });
@@ -43,7 +35,7 @@ describe('after a long time in the background', () => {
     await renderApp();
     fireEvent(screen.getByLabelText('Radar time'), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 
-    await resumeAfter(BACKGROUND_TIMEOUT_MS);
+    await backgroundApp(BACKGROUND_TIMEOUT_MS);
 
     expect(screen.getByText(/^Latest ·/)).toBeOnTheScreen();
   });
@@ -53,7 +45,7 @@ it('keeps the view after a short time in the background', async () => {
   await renderApp();
   await dragMap({ center: DENVER, zoom: 6 });
 
-  await resumeAfter(BACKGROUND_TIMEOUT_MS - MINUTE_MS);
+  await backgroundApp(BACKGROUND_TIMEOUT_MS - MINUTE_MS);
 
   expect(setStop).not.toHaveBeenCalled();
 });

@@ -25,9 +25,10 @@ def encode_json_body(model: BaseModel) -> EncodedBody:
     return encode_body(model.model_dump_json().encode(), "application/json")
 
 
-def build_public_response(request: Request, body: EncodedBody, max_age_seconds: int) -> Response:
+def build_public_response(request: Request, body: EncodedBody) -> Response:
     """Any cache may store the result, so neither it nor its URL may hold anything personal or premium."""
-    headers = {"ETag": body.etag, "Cache-Control": f"public, max-age={max_age_seconds}", "Vary": "Accept-Encoding"}
+    # Clients must revalidate, or the phone's HTTP cache would answer the refresh that follows a change message.
+    headers = {"ETag": body.etag, "Cache-Control": "public, max-age=0", "Vary": "Accept-Encoding"}
     if body.etag in request.headers.get("if-none-match", ""):
         return Response(status_code=304, headers=headers)
     return _build_response(request, body, headers)

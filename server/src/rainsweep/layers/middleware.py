@@ -1,8 +1,8 @@
 from fastapi import Request
 from starlette.types import ASGIApp, Receive, Scope, Send
 
+from rainsweep.api.caching import build_public_response
 from rainsweep.layers.cache import LayerCache, get_request_key
-from rainsweep.layers.responses import build_layer_response
 from rainsweep.runtime import Runtime
 
 
@@ -19,5 +19,5 @@ class RepeatedLayerRequestMiddleware:
             if recent := runtime.get_component(LayerCache).recent_responses.get(get_request_key(scope)):
                 # The access log names the route.
                 scope["route"] = recent.route
-                responder = build_layer_response(Request(scope), recent.body)
+                responder = build_public_response(Request(scope), recent.body)
         await responder(scope, receive, send)

@@ -22,12 +22,7 @@ async def serve_layer(request: Request, layer_id: str, build_model: BuildModel, 
     recent_responses = cache.recent_responses
     body = await cache.get_value(layer_id, _build_body, build_model, *arguments)
     recent_responses[get_request_key(request.scope)] = RecentResponse(request.scope["route"], body)
-    return build_layer_response(request, body)
-
-
-def build_layer_response(request: Request, body: EncodedBody) -> Response:
-    # Clients must revalidate, or the phone's HTTP cache would answer the refresh that follows a change message.
-    return build_public_response(request, body, max_age_seconds=0)
+    return build_public_response(request, body)
 
 
 async def require_snapshot(runtime: Runtime, feed: Feed[RecordT]) -> Snapshot[RecordT]:

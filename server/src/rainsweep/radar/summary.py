@@ -1,4 +1,4 @@
-"""The one summary of a minute forecast that the chip, the bar, the watch and alerts show."""
+"""The one summary of a minute forecast that the chip, the bar and the watch show."""
 
 import numpy as np
 

@@ -13,6 +13,7 @@ from tests.support.alerts import (
     run_job_chain,
 )
 from tests.support.hazards import build_warning_feature
+from tests.support.push import collect_alerts
 
 CATASTROPHIC = {"tornadoDamageThreat": ["CATASTROPHIC"]}
 EMERGENCY = build_warning_feature(parameters=CATASTROPHIC)
@@ -27,8 +28,7 @@ SECOND_EMERGENCY = build_update("message-3", parameters=CATASTROPHIC)
 
 
 async def collect_titles(client, device):
-    response = await client.post("/push/collections", headers=device.headers)
-    return [alert["title"] for alert in response.json()["alerts"]]
+    return [alert["title"] for alert in await collect_alerts(client, device)]
 
 
 async def test_device_that_enters_during_a_downgrade_gets_the_second_emergency(client, runtime):

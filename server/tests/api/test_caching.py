@@ -12,14 +12,14 @@ def build_request(header_name, value):
 
 
 def test_matching_etag_gives_not_modified():
-    assert build_public_response(build_request("if-none-match", BODY.etag), BODY, 60).status_code == 304
+    assert build_public_response(build_request("if-none-match", BODY.etag), BODY).status_code == 304
 
 
 def test_body_is_compressed_when_the_client_accepts_gzip():
-    response = build_public_response(build_request("accept-encoding", "gzip, br"), BODY, 60)
+    response = build_public_response(build_request("accept-encoding", "gzip, br"), BODY)
 
     assert gzip.decompress(response.body) == BODY.content
 
 
 def test_body_is_uncompressed_when_the_client_does_not_accept_gzip():
-    assert build_public_response(build_request("accept-encoding", "identity"), BODY, 60).body == BODY.content
+    assert build_public_response(build_request("accept-encoding", "identity"), BODY).body == BODY.content
